@@ -1,0 +1,1 @@
+export { openNodeDatabase } from './nodeDatabase';
