@@ -1,2 +1,3 @@
 export * from './categories';
 export * from './wordClasses';
+export * from './verb';
