@@ -1,0 +1,54 @@
+import type { Forms } from '../categories';
+
+export const PRONOUN_KINDS = [
+  'personal',
+  'reflexive',
+  'reciprocal',
+  'possessive',
+  'demonstrative',
+  'relative',
+  'indefinite',
+] as const;
+export const ARTICLE_KINDS = ['definiteArticle', 'indefiniteArticle', 'negativeArticle'] as const;
+export const QUESTION_KINDS = ['interrogative', 'interrogativeAdverb'] as const;
+
+export type PronounKind =
+  | (typeof PRONOUN_KINDS)[number]
+  | (typeof ARTICLE_KINDS)[number]
+  | (typeof QUESTION_KINDS)[number];
+
+/**
+ * - `invariable`: no table (etwas, wo).
+ * - `listed`: one form per case, all given in `irregularForms` (ich, wer).
+ * - `definite`: der, die, das. `definitePronoun` adds dessen, deren and denen.
+ * - `definiteCompound`: the definite article, the stem and a weak ending (derselbe).
+ * - `derWord`: the endings of the definite article (dieser).
+ * - `quantifier`: like `derWord`, with -en in the masculine and neuter genitive (einige).
+ * - `einWord`: the endings of the indefinite article (kein).
+ * - `possessive`: `einWord` before a noun and `derWord` without one (mein, meiner).
+ */
+export const PRONOUN_PARADIGMS = [
+  'invariable',
+  'listed',
+  'definite',
+  'definitePronoun',
+  'definiteCompound',
+  'derWord',
+  'quantifier',
+  'einWord',
+  'possessive',
+] as const;
+export type PronounParadigm = (typeof PRONOUN_PARADIGMS)[number];
+
+/** The principal parts of a pronoun, an article or a question word. */
+export interface PronounParts {
+  lemma: string;
+  kind: PronounKind;
+  paradigm: PronounParadigm;
+  /** The part before the ending: `dies`, `eur`, `selb`. Empty if the forms share none. */
+  stem: string;
+  /** Replaces the paradigm's variants in these cells. An empty list removes the cell. */
+  irregularForms: Forms;
+  /** Set if the word has only the singular columns or only the plural column. */
+  onlyNumber: 'singular' | 'plural' | null;
+}
