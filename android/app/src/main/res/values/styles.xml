@@ -1,9 +1,15 @@
+<?xml version="1.0" encoding="utf-8"?>
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/window_background</item>
+        <item name="colorAccent">@color/ink</item>
     </style>
 
+    <style name="BootTheme" parent="Theme.BootSplash">
+        <item name="bootSplashBackground">@color/paper</item>
+        <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
+        <item name="darkContentBarsStyle">true</item>
+        <item name="postBootSplashTheme">@style/AppTheme</item>
+    </style>
 </resources>

@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Only the user database is included: not the dictionary copy, and not the tokens. -->
+<full-backup-content>
+    <include domain="database" path="user-data.sqlite" />
+    <include domain="database" path="user-data.sqlite-journal" />
+    <include domain="database" path="user-data.sqlite-wal" />
+</full-backup-content>
