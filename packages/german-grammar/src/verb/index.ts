@@ -1,1 +1,3 @@
+export * from './infinitives';
+export * from './stems';
 export * from './verbParts';
