@@ -1,0 +1,75 @@
+import { ARTICLE_BY_GENDER, type Gender } from '@wortfarbe/german-grammar';
+
+import type { ArticleRule } from './articleRules';
+import { hasFeature, type RuleNoun } from './nounFeatures';
+
+export interface RuleMatch {
+  slug: string;
+  isException: boolean;
+}
+
+export interface NounRuleMatches {
+  /** The rule that the entry and the quiz show. */
+  primary: RuleMatch;
+  /** Every rule that applies, in order of precedence. */
+  matches: RuleMatch[];
+}
+
+const SYLLABLE_NUCLEUS_PATTERN = /äu|eu|au|ei|ai|ie|aa|ee|oo|ou|[aeiouyäöüé]/g;
+
+function hasSeveralSyllables(word: string): boolean {
+  return (word.match(SYLLABLE_NUCLEUS_PATTERN)?.length ?? 0) > 1;
+}
+
+function isMember({ grammar: { lemma, genders } }: RuleNoun, members: string[]): boolean {
+  const namesWithArticle = genders.map((gender) => `${ARTICLE_BY_GENDER[gender]} ${lemma}`);
+  return [lemma, ...namesWithArticle].some((name) => members.includes(name));
+}
+
+function matchesPattern(noun: RuleNoun, rule: ArticleRule, pattern: RegExp): boolean {
+  const word = (noun.compoundHead ?? noun.grammar.lemma).toLowerCase();
+  // An adjectival noun's -e is an inflection, and a monosyllable has no suffix.
+  if (noun.grammar.declension === 'adjectival') return false;
+  if (rule.kind === 'ending' && !hasSeveralSyllables(word)) return false;
+  return pattern.test(word) && !rule.exclusion?.test(word);
+}
+
+function appliesToNoun(rule: ArticleRule, noun: RuleNoun): boolean {
+  return (
+    (rule.scope === 'all' || noun.compoundHead === null) &&
+    rule.features.every((feature) => hasFeature(noun, feature)) &&
+    (rule.members.length === 0 || isMember(noun, rule.members)) &&
+    (rule.pattern === null || matchesPattern(noun, rule, rule.pattern))
+  );
+}
+
+function collectGendersByLemma(nouns: RuleNoun[]): Map<string, Gender[]> {
+  const gendersByLemma = new Map<string, Gender[]>();
+  for (const { lemma, genders } of nouns.map((noun) => noun.grammar)) {
+    gendersByLemma.set(lemma, [...(gendersByLemma.get(lemma) ?? []), ...genders]);
+  }
+  return gendersByLemma;
+}
+
+/** Returns the matches by noun id. Nouns without an article of their own or a rule are absent. */
+export function matchArticleRules(
+  nouns: RuleNoun[],
+  rules: ArticleRule[],
+): Map<number, NounRuleMatches> {
+  const gendersByLemma = collectGendersByLemma(nouns);
+  const matchesById = new Map<number, NounRuleMatches>();
+  for (const noun of nouns) {
+    const { genders, isPluralOnly, takesNoArticle } = noun.grammar;
+    if (isPluralOnly || takesNoArticle) continue;
+    const headGenders = gendersByLemma.get(noun.compoundHead ?? '') ?? genders;
+    const matches = rules
+      .filter((rule) => appliesToNoun(rule, noun))
+      .map(({ slug, gender }) => {
+        const expectedGenders = gender === null ? headGenders : [gender];
+        return { slug, isException: !genders.some((value) => expectedGenders.includes(value)) };
+      });
+    const [primary] = matches;
+    if (primary) matchesById.set(noun.id, { primary, matches });
+  }
+  return matchesById;
+}
