@@ -4,7 +4,7 @@ import type { EntryGrammar } from './entryGrammar';
 import { markNounForms } from './noun/declineNoun';
 import { markPronounForms } from './pronoun/declinePronoun';
 import { createSegments, toPlainForms, type MarkedForms } from './segments';
-import { markVerbForms } from './verb';
+import { conjugateVerbMarked } from './verb';
 import type { AdverbGrammar, PrepositionGrammar } from './wordClasses';
 
 function markAdverbForms({ comparison }: AdverbGrammar): MarkedForms {
@@ -32,7 +32,7 @@ export function markEntryForms(entry: EntryGrammar): MarkedForms {
     case 'noun':
       return markNounForms(entry.grammar);
     case 'verb':
-      return markVerbForms(entry.grammar);
+      return conjugateVerbMarked(entry.grammar);
     case 'adjective':
       return markAdjectiveForms(entry.grammar);
     case 'pronoun':

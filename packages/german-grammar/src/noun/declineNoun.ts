@@ -8,6 +8,7 @@ import {
 } from '../endings';
 import {
   createSegments,
+  joinSegments,
   markChanges,
   toPlainForms,
   type MarkedForm,
@@ -105,6 +106,12 @@ function markIndefiniteCell(
   return [prependArticle(`ein${EIN_WORD_ENDINGS[grammaticalCase][column]}`, column, form)];
 }
 
+/** Keeps the first of the variants that two genders share: dem Joghurt. */
+function mergeEqualVariants(variants: MarkedForm[]): MarkedForm[] {
+  const texts = variants.map(joinSegments);
+  return variants.filter((variant, index) => texts.indexOf(joinSegments(variant)) === index);
+}
+
 function markTable(
   noun: NounParts,
   keyPrefix: string,
@@ -113,8 +120,8 @@ function markTable(
   const forms: MarkedForms = {};
   if (!noun.isPluralOnly) {
     for (const grammaticalCase of CASES) {
-      forms[`${keyPrefix}${grammaticalCase}.singular`] = noun.genders.flatMap((gender) =>
-        markCell(noun, grammaticalCase, COLUMN_BY_GENDER[gender]),
+      forms[`${keyPrefix}${grammaticalCase}.singular`] = mergeEqualVariants(
+        noun.genders.flatMap((gender) => markCell(noun, grammaticalCase, COLUMN_BY_GENDER[gender])),
       );
     }
   }

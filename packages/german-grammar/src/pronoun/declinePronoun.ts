@@ -14,22 +14,28 @@ import type { PronounParadigm, PronounParts } from './pronounParts';
 
 export const PRONOMINAL_KEY_PREFIX = 'pronominal.';
 
-type CellInflector = (stem: string, grammaticalCase: GrammaticalCase, column: Column) => string;
+type CellInflector = (
+  pronoun: PronounParts,
+  grammaticalCase: GrammaticalCase,
+  column: Column,
+) => string[];
 
+/** A cell without an ending holds the lemma, whatever the stem: euer, eure. */
 const appendEnding =
   (endings: CaseTable): CellInflector =>
-  (stem, grammaticalCase, column) =>
-    stem + endings[grammaticalCase][column];
+  ({ lemma, stems }, grammaticalCase, column) => {
+    const ending = endings[grammaticalCase][column];
+    return ending === '' ? [lemma] : stems.map((stem) => stem + ending);
+  };
 
 const selectForm =
   (forms: CaseTable): CellInflector =>
-  (_stem, grammaticalCase, column) =>
-    forms[grammaticalCase][column];
+  (_pronoun, grammaticalCase, column) => [forms[grammaticalCase][column]];
 
-const inflectDefiniteCompound: CellInflector = (stem, grammaticalCase, column) =>
-  DEFINITE_ARTICLES[grammaticalCase][column] +
-  stem +
-  ADJECTIVE_ENDINGS.weak[grammaticalCase][column];
+const inflectDefiniteCompound: CellInflector = (pronoun, grammaticalCase, column) =>
+  appendEnding(ADJECTIVE_ENDINGS.weak)(pronoun, grammaticalCase, column).map(
+    (form) => DEFINITE_ARTICLES[grammaticalCase][column] + form,
+  );
 
 /** The tables with gender columns of each paradigm, by form key prefix. */
 const TABLES_BY_PARADIGM: Record<PronounParadigm, Record<string, CellInflector>> = {
@@ -40,19 +46,25 @@ const TABLES_BY_PARADIGM: Record<PronounParadigm, Record<string, CellInflector>>
   definiteCompound: { '': inflectDefiniteCompound },
   derWord: { '': appendEnding(DER_WORD_ENDINGS) },
   quantifier: { '': appendEnding(ADJECTIVE_ENDINGS.strong) },
+  weakAdjective: { '': appendEnding(ADJECTIVE_ENDINGS.weak) },
   einWord: { '': appendEnding(EIN_WORD_ENDINGS) },
-  possessive: {
+  einWordAndPronominal: {
     '': appendEnding(EIN_WORD_ENDINGS),
     [PRONOMINAL_KEY_PREFIX]: appendEnding(DER_WORD_ENDINGS),
   },
 };
 
-/** Marks what stands before `stem` as an article and what follows it as the ending. */
-function markAroundStem(form: string, stem: string, gender?: Gender): MarkedForm {
-  const stemIndex = stem === '' ? -1 : form.indexOf(stem);
-  if (stemIndex === -1) {
+/** The suppletive plural stem of words in -ein: irgendein, irgendwelche. */
+const SUPPLETIVE_STEM_PATTERN = /^.*welch/;
+
+/** Marks what stands before the stem as an article and what follows it as the ending. */
+function markAroundStem(form: string, stems: string[], gender?: Gender): MarkedForm {
+  const stem =
+    stems.find((candidate) => form.includes(candidate)) ?? SUPPLETIVE_STEM_PATTERN.exec(form)?.[0];
+  if (stem === undefined) {
     return createSegments(form, 'plain');
   }
+  const stemIndex = form.indexOf(stem);
   return [
     ...createSegments(form.slice(0, stemIndex), 'article', gender),
     ...createSegments(stem, 'plain'),
@@ -60,33 +72,27 @@ function markAroundStem(form: string, stem: string, gender?: Gender): MarkedForm
   ];
 }
 
-function hasColumn({ onlyNumber }: PronounParts, column: Column): boolean {
-  return onlyNumber === null || (onlyNumber === 'plural') === (column === 'plural');
-}
-
 /** Keys: `<case>`, `<case>.<column>` or `pronominal.<case>.<column>`, by paradigm. */
 export function markPronounForms(pronoun: PronounParts): MarkedForms {
-  const { stem, irregularForms } = pronoun;
   const forms: MarkedForms = {};
   const addCell = (formKey: string, regularVariants: string[], gender?: Gender) => {
-    const variants = irregularForms[formKey] ?? regularVariants;
+    const variants = pronoun.irregularForms[formKey] ?? regularVariants;
     if (variants.length > 0) {
-      forms[formKey] = variants.map((variant) => markAroundStem(variant, stem, gender));
+      forms[formKey] = variants.map((variant) => markAroundStem(variant, pronoun.stems, gender));
     }
   };
 
   if (pronoun.paradigm === 'listed') {
     CASES.forEach((grammaticalCase) => addCell(grammaticalCase, []));
   }
+  const cells = TABLE_CELLS.filter(({ column }) => pronoun.columns.includes(column));
   for (const [keyPrefix, inflectCell] of Object.entries(TABLES_BY_PARADIGM[pronoun.paradigm])) {
-    for (const { grammaticalCase, column } of TABLE_CELLS) {
-      if (hasColumn(pronoun, column)) {
-        addCell(
-          `${keyPrefix}${grammaticalCase}.${column}`,
-          [inflectCell(stem, grammaticalCase, column)],
-          GENDER_BY_COLUMN[column],
-        );
-      }
+    for (const { grammaticalCase, column } of cells) {
+      addCell(
+        `${keyPrefix}${grammaticalCase}.${column}`,
+        inflectCell(pronoun, grammaticalCase, column),
+        GENDER_BY_COLUMN[column],
+      );
     }
   }
   return forms;
@@ -94,4 +100,20 @@ export function markPronounForms(pronoun: PronounParts): MarkedForms {
 
 export function declinePronoun(pronoun: PronounParts): Forms {
   return toPlainForms(markPronounForms(pronoun));
+}
+
+/** Words with the same group decline alike. Null for an invariable word. */
+export function getDeclensionGroup({ paradigm, kind }: PronounParts): string | null {
+  switch (paradigm) {
+    case 'invariable':
+      return null;
+    case 'listed':
+      return kind;
+    case 'einWordAndPronominal':
+      return 'einWord';
+    case 'definitePronoun':
+      return 'definite';
+    default:
+      return paradigm;
+  }
 }

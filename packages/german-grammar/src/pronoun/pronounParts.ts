@@ -1,4 +1,4 @@
-import type { Forms } from '../categories';
+import type { Column, Forms } from '../categories';
 
 export const PRONOUN_KINDS = [
   'personal',
@@ -13,9 +13,7 @@ export const ARTICLE_KINDS = ['definiteArticle', 'indefiniteArticle', 'negativeA
 export const QUESTION_KINDS = ['interrogative', 'interrogativeAdverb'] as const;
 
 export type PronounKind =
-  | (typeof PRONOUN_KINDS)[number]
-  | (typeof ARTICLE_KINDS)[number]
-  | (typeof QUESTION_KINDS)[number];
+  (typeof PRONOUN_KINDS)[number] | (typeof ARTICLE_KINDS)[number] | (typeof QUESTION_KINDS)[number];
 
 /**
  * - `invariable`: no table (etwas, wo).
@@ -24,8 +22,9 @@ export type PronounKind =
  * - `definiteCompound`: the definite article, the stem and a weak ending (derselbe).
  * - `derWord`: the endings of the definite article (dieser).
  * - `quantifier`: like `derWord`, with -en in the masculine and neuter genitive (einige).
+ * - `weakAdjective`: the endings of an adjective after der (der wievielte).
  * - `einWord`: the endings of the indefinite article (kein).
- * - `possessive`: `einWord` before a noun and `derWord` without one (mein, meiner).
+ * - `einWordAndPronominal`: `einWord` before a noun and `derWord` without one (mein, meiner).
  */
 export const PRONOUN_PARADIGMS = [
   'invariable',
@@ -35,8 +34,9 @@ export const PRONOUN_PARADIGMS = [
   'definiteCompound',
   'derWord',
   'quantifier',
+  'weakAdjective',
   'einWord',
-  'possessive',
+  'einWordAndPronominal',
 ] as const;
 export type PronounParadigm = (typeof PRONOUN_PARADIGMS)[number];
 
@@ -45,10 +45,10 @@ export interface PronounParts {
   lemma: string;
   kind: PronounKind;
   paradigm: PronounParadigm;
-  /** The part before the ending: `dies`, `eur`, `selb`. Empty if the forms share none. */
-  stem: string;
+  /** The part before the ending, one per variant: `dies`; `eur`, `euer`. Empty if there is none. */
+  stems: string[];
+  /** The columns that the word has. Empty for the paradigms `invariable` and `listed`. */
+  columns: Column[];
   /** Replaces the paradigm's variants in these cells. An empty list removes the cell. */
   irregularForms: Forms;
-  /** Set if the word has only the singular columns or only the plural column. */
-  onlyNumber: 'singular' | 'plural' | null;
 }
