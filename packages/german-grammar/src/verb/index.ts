@@ -1,3 +1,7 @@
+export * from './conjugateVerb';
+export { getConjugationClass, type ConjugationClass } from './conjugationClass';
+export * from './formKeys';
 export * from './infinitives';
-export * from './stems';
+export { appendDentalEnding, getVerbStem } from './stems';
 export * from './verbParts';
+export * from './verbSearchForms';

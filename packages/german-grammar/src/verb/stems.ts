@@ -18,3 +18,8 @@ export function appendDentalEnding(stem: string): string {
 export function endsInSibilant(stem: string): boolean {
   return /[sßxz]$/.test(stem);
 }
+
+/** True for verbs in -eln and -ern, whose plural ending is -n. */
+export function hasUnstressedStemSyllable(infinitive: string): boolean {
+  return /e[lr]n$/.test(infinitive);
+}
