@@ -16,6 +16,8 @@ export interface WikdictEntry {
 const BASE64_DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 const GENDER_BY_TAG: Record<string, Gender> = { masc: 'm', fem: 'f', neut: 'n' };
 const HEADLINE_PATTERN = /^(.*?)(?: \/([^/]+)\/(?: \/[^/]+\/)*)?(?: <([^>]*)>)?$/;
+/** WikDict fills gaps with eSpeak output, which has these symbols and stress after the onset. */
+const SYNTHETIC_IPA_PATTERN = /[bdfɡhjklmnprstvzʃçxŋ][ˈˌ][aeiouyɛɪɔʊøœɑʏ]|[ɾɜ]|ɑ(?!\u0303)/u;
 const DEFINITION_NUMBER_PATTERN = /(^| )\d+\.$/;
 
 function decodeDictdNumber(digits: string): number {
@@ -41,7 +43,7 @@ export function parseWikdictEntry(text: string): WikdictEntry {
   });
   return {
     headword,
-    ipa: ipa ?? null,
+    ipa: ipa === undefined || SYNTHETIC_IPA_PATTERN.test(ipa) ? null : ipa,
     partOfSpeech: partOfSpeech ?? null,
     gender: GENDER_BY_TAG[genderTag] ?? null,
     translations,
