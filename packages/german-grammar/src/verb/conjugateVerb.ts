@@ -133,10 +133,10 @@ function markNonFiniteForms(parts: VerbParts): Record<NonFiniteKey, MarkedForm[]
 }
 
 /** Every form of a verb, with its subject, ending and changed stem vowel marked. */
-export function markVerbForms(parts: VerbParts): MarkedForms {
+export function conjugateVerbMarked(parts: VerbParts): MarkedForms {
   return { ...markTenses(parts), ...markImperative(parts), ...markNonFiniteForms(parts) };
 }
 
 export function conjugateVerb(parts: VerbParts): Forms {
-  return toPlainForms(markVerbForms(parts));
+  return toPlainForms(conjugateVerbMarked(parts));
 }
