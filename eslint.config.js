@@ -11,7 +11,16 @@ const sqliteCompatibility = require('./dev/eslint/sqliteCompatibility');
 const PHONE_CODE = ['src/**', 'packages/{api-client,dictionary,german-grammar}/**'];
 
 module.exports = defineConfig(
-  globalIgnores(['android', 'ios', 'server', 'build', 'test-results', 'vendor', '**/.venv']),
+  globalIgnores([
+    'android',
+    'ios',
+    'server',
+    'build',
+    'test-results',
+    'vendor',
+    '**/.venv',
+    'packages/api-client/src/schema.ts',
+  ]),
   eslint.configs.recommended,
   {
     files: ['**/*.js'],
