@@ -1,5 +1,25 @@
 export * from './classifications';
 export * from './database';
+export { listArticleRules, loadArticleRule } from './entries/articleRules';
+export { listCategories } from './entries/categories';
+export { loadEntriesOfType, loadEntry, type EntryWithGrammar } from './entries/loadEntry';
+export { loadEntrySummaries } from './entries/summaries';
 export * from './entries/types';
+export * from './quiz/quizNouns';
+export { sampleWithoutRepetition } from './quiz/sampling';
 export * from './quiz/types';
+export * from './schema';
+export { matchEntries, parseQueries } from './search/matchEntries';
+export { searchEntries } from './search/searchEntries';
 export * from './search/types';
+export { foldText } from './text/foldText';
+
+// What the builder shares with the queries.
+export type { Annotations, RuleReference } from './entries/details';
+export { getQuizEligibility } from './entries/summaries';
+export { textKeys } from './entries/texts';
+export { encodeFacets, type Facet } from './facets';
+export type { CompoundRole } from './search/splitCompound';
+export { getLetterMask } from './text/editDistance';
+export { removeSpaces } from './text/foldText';
+export * from './text/indexKeys';

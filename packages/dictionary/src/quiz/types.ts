@@ -2,9 +2,7 @@ import type { CefrLevel } from '../classifications';
 import type { EntrySummary, NounRule } from '../entries/types';
 
 export type NounSource =
-  | { kind: 'all' }
-  | { kind: 'cefr'; cefr: CefrLevel }
-  | { kind: 'category'; category: string };
+  { kind: 'all' } | { kind: 'cefr'; cefr: CefrLevel } | { kind: 'category'; category: string };
 
 /** Its `translation`, and that of each homonym, is never the German definition. */
 export interface QuizNoun extends EntrySummary {

@@ -56,18 +56,20 @@ export interface CompoundPart {
 }
 
 export interface CompoundSplit {
-  /** The query, capitalised as a noun. */
+  /** The query, capitalised as a noun and ending in the lemma of `head`. */
   word: string;
   /** In reading order, `head` included. */
   parts: CompoundPart[];
   /** The last noun, whose genders the compound inherits. */
   head: EntrySummary;
+  /** Other nouns that are spelled like `head`, whose article may apply instead. */
+  headHomonyms: EntrySummary[];
 }
 
 export interface SearchResponse {
   /** Matches in the requested language, followed by English ones unless that is German. */
   results: SearchResult[];
-  /** Matches in German or the translation language; filled only when `results` is empty. */
+  /** Matches in German or the translation language; filled if the requested language has none. */
   otherLanguageSections: SearchSection[];
   /** Entries whose spelling is close to a query that matched nothing. */
   suggestions: SearchResult[];

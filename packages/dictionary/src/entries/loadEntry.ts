@@ -1,0 +1,124 @@
+import type { GrammarByWordType } from '@wortfarbe/german-grammar';
+
+import { LANGUAGES, type DisplayLanguages, type Language, type WordType } from '../classifications';
+import type { Database } from '../database';
+import { encodeFacets } from '../facets';
+import { SENSE_SEPARATOR } from '../schema';
+import { selectRows, sql } from '../sql';
+import { loadNounRules } from './articleRules';
+import { loadCategories } from './categories';
+import { selectStoredEntries, type StoredEntry } from './details';
+import { loadEntrySummaries, pickByIds } from './summaries';
+import { getRequiredText, loadTexts, textKeys } from './texts';
+import type { Entry, EntrySummary } from './types';
+
+async function loadTranslations(database: Database, rank: number): Promise<Entry['translations']> {
+  const rows = await selectRows<{ language: Language; text: string }>(
+    database,
+    sql`SELECT language, text FROM translations WHERE language IN (${LANGUAGES}) AND rank = ${rank}`,
+  );
+  return Object.fromEntries(
+    rows.map(({ language, text }) => [language, text.split(SENSE_SEPARATOR)]),
+  );
+}
+
+async function loadNotes(database: Database, { id, annotations }: StoredEntry, language: Language) {
+  const kind = annotations.pronounKind;
+  const kindKeys = kind ? [textKeys.kindUsage(kind), textKeys.kindMistake(kind)] : [];
+  const texts = await loadTexts(database, [textKeys.note(id), ...kindKeys], language);
+  const [usage, mistake] = kindKeys.map((key) => texts.get(key));
+  return {
+    note: texts.get(textKeys.note(id)) ?? null,
+    kindNotes: usage && mistake ? { usage, mistake } : null,
+  };
+}
+
+async function loadCellExamples(
+  database: Database,
+  { id, annotations }: StoredEntry,
+  language: Language,
+): Promise<Entry['cellExamples']> {
+  const sentences = Object.entries(annotations.cellExamples ?? {});
+  const keys = sentences.map(([formKey]) => textKeys.cellExample(id, formKey));
+  const texts = await loadTexts(database, keys, language);
+  return Object.fromEntries(
+    sentences.map(([formKey, german]) => [
+      formKey,
+      { german, translation: getRequiredText(texts, textKeys.cellExample(id, formKey)) },
+    ]),
+  );
+}
+
+async function loadRelatedEntries(
+  database: Database,
+  { annotations }: StoredEntry,
+  language: Language,
+) {
+  const { homonymIds = [], separableVerbIds = [], declinesAlikeIds = [] } = annotations;
+  const ids = [...homonymIds, ...separableVerbIds, ...declinesAlikeIds];
+  const summaries = await loadEntrySummaries(database, ids, language);
+  return {
+    homonyms: pickByIds(summaries, homonymIds),
+    separableVerbs: pickByIds(summaries, separableVerbIds),
+    declinesAlike: pickByIds(summaries, declinesAlikeIds),
+  };
+}
+
+/** Resolves to null if this dictionary has no entry with `id`. */
+export async function loadEntry(
+  database: Database,
+  id: number,
+  { translationLanguage, interfaceLanguage }: DisplayLanguages,
+): Promise<Entry | null> {
+  const [stored] = await selectStoredEntries(
+    database,
+    sql`entries.id = ${id}`,
+    translationLanguage,
+  );
+  if (!stored) {
+    return null;
+  }
+  const { labels = [], examples = [], categories: categorySlugs = [], rule } = stored.annotations;
+  const [translations, notes, cellExamples, relatedEntries, categories, [nounRule = null]] =
+    await Promise.all([
+      loadTranslations(database, stored.rank),
+      loadNotes(database, stored, interfaceLanguage),
+      loadCellExamples(database, stored, translationLanguage),
+      loadRelatedEntries(database, stored, translationLanguage),
+      loadCategories(database, categorySlugs, interfaceLanguage),
+      loadNounRules(database, [rule], interfaceLanguage),
+    ]);
+  // The build stores each entry with the grammar of its own word type.
+  return {
+    ...stored.summary,
+    ...notes,
+    ...relatedEntries,
+    grammar: stored.grammar,
+    ipa: stored.ipa,
+    labels,
+    translations,
+    examples: examples.map(({ german, english }) => ({
+      german,
+      translation: { text: english, language: 'en' },
+    })),
+    categories,
+    rule: nounRule,
+    cellExamples,
+  } as Entry;
+}
+
+export type EntryWithGrammar<Type extends WordType> = EntrySummary & {
+  wordType: Type;
+  grammar: GrammarByWordType[Type];
+};
+
+/** Loads all entries of a closed word class, ordered by id. */
+export async function loadEntriesOfType<Type extends WordType>(
+  database: Database,
+  wordType: Type,
+  language: Language,
+): Promise<EntryWithGrammar<Type>[]> {
+  const condition = sql`facets & ${encodeFacets([wordType])} ORDER BY entries.id`;
+  const entries = await selectStoredEntries<Type>(database, condition, language);
+  return entries.map(({ summary, grammar }) => ({ ...summary, wordType, grammar }));
+}

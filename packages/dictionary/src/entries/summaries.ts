@@ -1,0 +1,114 @@
+import type { Gender } from '@wortfarbe/german-grammar';
+
+import { CEFR_LEVELS, WORD_TYPES, type Language, type LocalizedText } from '../classifications';
+import type { Database } from '../database';
+import { decodeFacet, hasFacet } from '../facets';
+import { SENSE_SEPARATOR } from '../schema';
+import { selectRows, sql, type SqlFragment } from '../sql';
+import type { EntrySummary, QuizEligibility } from './types';
+
+export interface SummaryRow {
+  id: number;
+  rank: number;
+  facets: number;
+  lemma: string;
+  /** One letter per gender, preferred first. */
+  genders: string;
+  sortKey: number;
+  english: string;
+  /** All senses in the requested language. */
+  senses: string | null;
+}
+
+/** The columns of a SummaryRow, for a statement that reads `entries`. */
+export function createSummaryColumns(language: Language): SqlFragment {
+  const senses =
+    language === 'en'
+      ? sql`NULL`
+      : sql`(SELECT text FROM translations WHERE language = ${language} AND rank = entries.rank)`;
+  return sql`entries.id AS id, rank, facets, lemma, genders, sort_key AS sortKey, english,
+    ${senses} AS senses`;
+}
+
+export function getQuizEligibility(facets: number): QuizEligibility {
+  if (!hasFacet(facets, 'm') && !hasFacet(facets, 'f') && !hasFacet(facets, 'n')) {
+    return 'never';
+  }
+  return hasFacet(facets, 'sensitive') ? 'whenStarred' : 'always';
+}
+
+function getFirstTranslation({ senses, english }: SummaryRow, language: Language): LocalizedText {
+  const text = senses?.split(SENSE_SEPARATOR, 1)[0];
+  return text === undefined ? { text: english, language: 'en' } : { text, language };
+}
+
+export function createSummary(row: SummaryRow, language: Language): EntrySummary {
+  const wordType = decodeFacet(row.facets, WORD_TYPES);
+  return {
+    id: row.id,
+    lemma: row.lemma,
+    wordType,
+    cefr: decodeFacet(row.facets, CEFR_LEVELS),
+    genders: row.genders.split('') as Gender[],
+    isPluralOnly: wordType === 'noun' && row.genders === '',
+    isArticleless: hasFacet(row.facets, 'articleless'),
+    translation: getFirstTranslation(row, language),
+    quizEligibility: getQuizEligibility(row.facets),
+    sortKey: row.sortKey,
+  };
+}
+
+/** Resolves to the entries that meet `condition`, by rank and in the statement's order. */
+export async function selectSummaries(
+  database: Database,
+  condition: SqlFragment,
+  language: Language,
+): Promise<Map<number, EntrySummary>> {
+  const rows = await selectRows<SummaryRow>(
+    database,
+    sql`SELECT ${createSummaryColumns(language)} FROM entries WHERE ${condition}`,
+  );
+  return new Map(rows.map((row) => [row.rank, createSummary(row, language)]));
+}
+
+/** Resolves to a lookup function for `ranks`, which come from the search index. */
+export async function loadSummariesByRank(
+  database: Database,
+  ranks: readonly number[],
+  language: Language,
+): Promise<(rank: number) => EntrySummary> {
+  const summaries =
+    ranks.length > 0 ? await selectSummaries(database, sql`rank IN (${ranks})`, language) : null;
+  return (rank) => {
+    const summary = summaries?.get(rank);
+    if (!summary) {
+      throw new RangeError(`rank must belong to a loaded entry; received ${rank}`);
+    }
+    return summary;
+  };
+}
+
+/** Returns the items that `ids` names, in the order of `ids`. */
+export function pickByIds<Item extends { id: number }>(
+  items: Iterable<Item>,
+  ids: readonly number[],
+): Item[] {
+  const itemsById = new Map<number, Item>();
+  for (const item of items) {
+    itemsById.set(item.id, item);
+  }
+  return ids.map((id) => itemsById.get(id)).filter((item) => item !== undefined);
+}
+
+/** Keeps the order of `ids` and leaves out those that this dictionary lacks. */
+export async function loadEntrySummaries(
+  database: Database,
+  ids: readonly number[],
+  language: Language,
+): Promise<EntrySummary[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const summaries = await selectSummaries(database, sql`id IN (${ids})`, language);
+  return pickByIds(summaries.values(), ids);
+}

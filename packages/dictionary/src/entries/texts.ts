@@ -1,0 +1,42 @@
+import type { Language, LocalizedText } from '../classifications';
+import type { Database } from '../database';
+import { selectRows, sql } from '../sql';
+
+/** The keys of the `texts` table and of the content files under texts/. */
+export const textKeys = {
+  category: (slug: string) => `category.${slug}`,
+  ruleTitle: (slug: string) => `rule.${slug}.title`,
+  ruleExplanation: (slug: string) => `rule.${slug}.explanation`,
+  note: (entryId: number) => `note.${entryId}`,
+  kindUsage: (kind: string) => `pronounKind.${kind}.usage`,
+  kindMistake: (kind: string) => `pronounKind.${kind}.mistake`,
+  cellExample: (entryId: number, formKey: string) => `cellExample.${entryId}.${formKey}`,
+};
+
+export type Texts = ReadonlyMap<string, LocalizedText>;
+
+/** Loads each of `keys` in `language`, or in English where that language lacks it. */
+export async function loadTexts(
+  database: Database,
+  keys: readonly string[],
+  language: Language,
+): Promise<Texts> {
+  if (keys.length === 0) {
+    return new Map();
+  }
+  const rows = await selectRows<LocalizedText & { key: string }>(
+    database,
+    sql`SELECT key, language, text FROM texts
+      WHERE key IN (${keys}) AND language IN ('en', ${language}) ORDER BY language = ${language}`,
+  );
+  return new Map(rows.map(({ key, ...text }) => [key, text]));
+}
+
+/** For the texts whose presence the build guarantees. */
+export function getRequiredText(texts: Texts, key: string): LocalizedText {
+  const text = texts.get(key);
+  if (!text) {
+    throw new RangeError(`key must name a text of the dictionary; received "${key}"`);
+  }
+  return text;
+}

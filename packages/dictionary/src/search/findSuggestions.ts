@@ -1,0 +1,119 @@
+import type { Language } from '../classifications';
+import type { Database } from '../database';
+import { joinSql, selectRows, sql, type SqlFragment } from '../sql';
+import { getEditDistance, getLetterMask } from '../text/editDistance';
+import { createFilterCondition } from './filterConditions';
+import { CANDIDATE, createPrefixCondition } from './matchSources';
+import { compareBy, removeRepeatedRanks } from './ordering';
+import type { ParsedQuery } from './parseQuery';
+import type { SearchFilters } from './types';
+
+const MIN_KEY_LENGTH = 3;
+const MAX_KEY_LENGTH = 50;
+const MIN_KEY_LENGTH_FOR_TWO_EDITS = 6;
+const MIN_FORM_PREFIX_LENGTH = 4;
+const MAX_CANDIDATE_COUNT = 150;
+const MAX_SUGGESTION_COUNT = 5;
+
+interface CandidateRow {
+  key: string;
+  rank: number;
+  sense: number;
+  isForm: number;
+}
+
+export interface Suggestion extends CandidateRow {
+  distance: number;
+}
+
+/** True if the integer `bits` has at most `bitCount` bits set. */
+function createBitCountCondition(bits: SqlFragment, bitCount: number): SqlFragment {
+  return bitCount === 0
+    ? sql`${bits} = 0`
+    : createBitCountCondition(sql`(${bits} & (${bits} - 1))`, bitCount - 1);
+}
+
+function createLengthCondition(key: string, distance: number): SqlFragment {
+  return sql`length(key) BETWEEN ${key.length - distance} AND ${key.length + distance}`;
+}
+
+/** A cheap condition that every term within `distance` edits of `key` meets. */
+function createSimilarityCondition(key: string, distance: number): SqlFragment {
+  const mask = getLetterMask(key);
+  return sql`${createBitCountCondition(sql`(letter_mask & ${~mask})`, distance)}
+    AND ${createBitCountCondition(sql`(~letter_mask & ${mask})`, distance)}
+    AND ${createLengthCondition(key, distance)}`;
+}
+
+/** The keys that result from deleting, doubling or transposing one letter. */
+function listSimpleEdits(key: string): string[] {
+  return key.split('').flatMap((letter, index) => {
+    const [before, after] = [key.slice(0, index), key.slice(index + 1)];
+    return [
+      before + after,
+      before + letter + letter + after,
+      before + after.slice(0, 1) + letter + after.slice(1),
+    ];
+  });
+}
+
+function listTermSelects(language: Language, key: string, distance: number, filter: SqlFragment) {
+  const columns = sql`key, rank, sense, 0 AS isForm`;
+  const [initial = ''] = key;
+  const remainder = key.slice(initial.length);
+  const initialEdits = [remainder, remainder.slice(0, 1) + initial + remainder.slice(1)];
+  return [
+    sql`SELECT * FROM (SELECT ${columns} FROM terms candidate
+      WHERE language = ${language} AND ${createPrefixCondition(sql`key`, initial)}
+        AND ${createSimilarityCondition(key, distance)} AND ${filter}
+      ORDER BY NOT (${createSimilarityCondition(key, 1)}), rank LIMIT ${MAX_CANDIDATE_COUNT})`,
+    sql`SELECT ${columns} FROM terms candidate
+      WHERE language = ${language} AND key IN (${initialEdits}) AND ${filter}`,
+    sql`SELECT ${columns} FROM term_initials CROSS JOIN terms candidate
+      WHERE term_initials.language = ${language} AND candidate.language = ${language}
+        AND key IN (letter || ${remainder}, letter || ${key}) AND ${filter}`,
+  ];
+}
+
+function listFormSelects(key: string, filter: SqlFragment): SqlFragment[] {
+  const prefix = key.slice(0, Math.max(MIN_FORM_PREFIX_LENGTH, Math.floor(key.length / 2)));
+  const conditions = [
+    sql`key IN (${listSimpleEdits(key)})`,
+    sql`${createPrefixCondition(sql`key`, prefix)} AND ${createLengthCondition(key, 1)}`,
+  ];
+  return conditions.map(
+    (condition) => sql`SELECT * FROM (SELECT key, forms.rank, 0, 1
+      FROM forms CROSS JOIN entries candidate ON candidate.rank = forms.rank
+      WHERE ${condition} AND ${filter} LIMIT ${MAX_CANDIDATE_COUNT})`,
+  );
+}
+
+/** Finds the entries with the fewest edits between a key of theirs and the query. */
+export async function findSuggestions(
+  database: Database,
+  { language, core: { key } }: ParsedQuery,
+  filters: SearchFilters,
+): Promise<Suggestion[]> {
+  if (key.length < MIN_KEY_LENGTH || key.length > MAX_KEY_LENGTH) {
+    return [];
+  }
+  const maxDistance = key.length < MIN_KEY_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+  const filter = createFilterCondition(CANDIDATE, filters);
+  const selects = [
+    ...listTermSelects(language, key, maxDistance, filter),
+    ...(language === 'de' ? listFormSelects(key, filter) : []),
+  ];
+  const rows = await selectRows<CandidateRow>(database, joinSql(selects, ' UNION ALL '));
+  const candidates = rows.map((row) => ({ ...row, distance: getEditDistance(key, row.key) }));
+  const minDistance = Math.min(maxDistance, ...candidates.map(({ distance }) => distance));
+  const closestCandidates = candidates
+    .filter(({ distance }) => distance === minDistance)
+    .sort(
+      compareBy(
+        ({ isForm }) => isForm,
+        ({ sense }) => sense > 0,
+        ({ rank }) => rank,
+      ),
+    );
+  return removeRepeatedRanks(closestCandidates).slice(0, MAX_SUGGESTION_COUNT);
+}

@@ -1,0 +1,72 @@
+import type { Language } from '../classifications';
+import { sql, type SqlFragment } from '../sql';
+import { createFacetCondition } from './filterConditions';
+import type { ParsedQuery, Reading } from './parseQuery';
+import type { SearchFilters } from './types';
+
+// Each source is the FROM and WHERE clauses of one kind of match. In all of them the alias
+// `candidate` has the columns `rank` and `facets`, and one row per entry and key.
+
+const MAX_CODE_POINT = '\u{10ffff}';
+const DECLINED_PARTICIPLE = /^(.{2,}(?:t|en|an|nd))e[mnrs]?$/;
+
+export const CANDIDATE = sql`candidate`;
+
+export function createPrefixCondition(column: SqlFragment, prefix: string): SqlFragment {
+  return sql`${column} >= ${prefix} AND ${column} < ${prefix + MAX_CODE_POINT}`;
+}
+
+/** Of the keys of one entry that start with `prefix`, only the first shares less than all of it. */
+function createFirstKeyCondition(prefix: string): SqlFragment {
+  return sql`${createPrefixCondition(sql`candidate.key`, prefix)}
+    AND candidate.shared_length < ${prefix.length}`;
+}
+
+function listKeys({ readings, wordReadings }: ParsedQuery): string[] {
+  return [...readings, ...wordReadings].map((reading) => reading.key);
+}
+
+/** Declined participles are not indexed; `gekauften` is looked up as `gekauft`. */
+export function getParticipleKey({ key }: Reading): string | undefined {
+  return DECLINED_PARTICIPLE.exec(key)?.[1];
+}
+
+export function createExactSource(query: ParsedQuery): SqlFragment {
+  return sql`FROM terms candidate
+    WHERE candidate.language = ${query.language} AND candidate.key IN (${listKeys(query)})`;
+}
+
+export function createFormSource(query: ParsedQuery): SqlFragment {
+  const participleKey = getParticipleKey(query.core);
+  const keys = participleKey ? [...listKeys(query), participleKey] : listKeys(query);
+  return sql`FROM forms
+    CROSS JOIN form_keys ON form_keys.id = forms.form_key_id
+    CROSS JOIN entries candidate ON candidate.rank = forms.rank
+    WHERE forms.key IN (${keys})
+      AND (forms.key IN (${listKeys(query)}) OR form_keys.form_key LIKE 'participle%')`;
+}
+
+export function createPrefixSource(language: Language, key: string): SqlFragment {
+  return sql`FROM terms candidate
+    WHERE candidate.language = ${language} AND ${createFirstKeyCondition(key)}`;
+}
+
+export function createLemmaSubstringSource(key: string): SqlFragment {
+  return sql`FROM lemma_suffixes candidate WHERE ${createFirstKeyCondition(key)}`;
+}
+
+/** Reads the rows of only those blocks whose text has `key` and whose facets pass `filters`. */
+export function createTranslationSubstringSource(
+  language: Language,
+  key: string,
+  filters: SearchFilters,
+): SqlFragment {
+  // A folded key has none of GLOB's wildcards.
+  const pattern = `*${key}*`;
+  return sql`FROM translation_blocks block
+    CROSS JOIN translations candidate ON candidate.language = block.language
+      AND candidate.rank BETWEEN block.first_rank AND block.last_rank
+    WHERE block.language = ${language} AND ${createFacetCondition(sql`block`, filters)}
+      AND block.folded_text GLOB ${pattern}
+      AND coalesce(candidate.folded_text, candidate.text) GLOB ${pattern}`;
+}

@@ -1,0 +1,108 @@
+import { hasFacet } from '../facets';
+import { SENSE_SEPARATOR } from '../schema';
+import { normalizeText } from '../text/foldText';
+import { foldSense, removeClarifier, removeReflexivePronoun } from '../text/indexKeys';
+import { SpellingDistance, getSpellingDistance } from '../text/spellingDistance';
+import { getParticipleKey } from './matchSources';
+import { compareBy, removeRepeatedRanks } from './ordering';
+import type { ParsedQuery, Reading } from './parseQuery';
+import type { MatchRow } from './selectMatches';
+
+const getRank = (row: MatchRow) => row.rank;
+const isMinorSense = (row: MatchRow) => row.sense > 0;
+
+function listSenses(row: MatchRow): string[] {
+  return (row.spelling ?? '').split(SENSE_SEPARATOR);
+}
+
+export function getMatchedSense(row: MatchRow): string {
+  return listSenses(row)[row.sense] ?? '';
+}
+
+function filterRows(rows: MatchRow[], tier: MatchRow['tier'], key?: string): MatchRow[] {
+  return rows.filter((row) => row.tier === tier && (key === undefined || row.key === key));
+}
+
+function countMissingFacets(row: MatchRow, { expectedFacets }: ParsedQuery): number {
+  return expectedFacets.filter((facet) => !hasFacet(row.facets, facet)).length;
+}
+
+function getGermanSpellingDistance(row: MatchRow, { text }: Reading): number {
+  const spelling = row.spelling ?? '';
+  const distance = getSpellingDistance(text, spelling);
+  if (row.tier === 'form') {
+    // Lower case says nothing about a form: `tage` means Tage more often than `ich tage`.
+    return text === text.toLowerCase() ? Math.max(distance, SpellingDistance.letterCase) : distance;
+  }
+  const bareDistance = getSpellingDistance(text, removeReflexivePronoun(spelling));
+  return Math.min(distance, Math.max(bareDistance, SpellingDistance.letterCase));
+}
+
+/** The lemmas that equal `reading`, preceded by the forms that fit it better than any of them. */
+function rankGermanReading(rows: MatchRow[], query: ParsedQuery, reading: Reading): MatchRow[] {
+  const getMissingFacetCount = (row: MatchRow) => countMissingFacets(row, query);
+  const getDistance = (row: MatchRow) => getGermanSpellingDistance(row, reading);
+  const compareRows = compareBy(getMissingFacetCount, getDistance, getRank);
+  const compareIgnoringCase = compareBy(getMissingFacetCount, (row) =>
+    Math.max(getDistance(row), SpellingDistance.letterCase),
+  );
+  const lemmas = filterRows(rows, 'exact', reading.key).sort(compareRows);
+  const [bestLemma] = lemmas;
+  const leadingForms = filterRows(rows, 'form', reading.key)
+    .filter((form) => !bestLemma || compareIgnoringCase(form, bestLemma) < 0)
+    .sort(compareRows);
+  return [...leadingForms, ...lemmas];
+}
+
+function rankGermanMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[] {
+  const { readings, wordReadings, prefixKeys, core } = query;
+  const participleKey = getParticipleKey(core);
+  const listForms = (key: string) => filterRows(rows, 'form', key);
+  return [
+    ...readings.flatMap((reading) => rankGermanReading(rows, query, reading)),
+    ...(participleKey ? listForms(participleKey).sort(compareBy(getRank)) : []),
+    ...prefixKeys.flatMap((key) =>
+      [...filterRows(rows, 'prefix', key), ...listForms(key)].sort(compareBy(getRank)),
+    ),
+    ...readings.flatMap(({ key }) => listForms(key).sort(compareBy(getRank))),
+    ...filterRows(rows, 'substring').sort(compareBy(getRank)),
+    ...wordReadings.flatMap((reading) => rankGermanReading(rows, query, reading)),
+  ];
+}
+
+/** Accents count only when they were typed: `où` prefers où, and `ou` has no preference. */
+function contradictsTypedMarks(row: MatchRow, { text, key }: Reading): boolean {
+  const typedText = text.toLowerCase();
+  const sense = normalizeText(removeClarifier(getMatchedSense(row))).toLowerCase();
+  return typedText !== key && !sense.includes(typedText);
+}
+
+function identifySubstringSense(row: MatchRow): MatchRow {
+  const sense = listSenses(row).findIndex((text) => foldSense(text).includes(row.key));
+  return { ...row, sense };
+}
+
+function rankTranslationMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[] {
+  const compareRows = compareBy(isMinorSense, getRank);
+  const rankReading = (reading: Reading) =>
+    filterRows(rows, 'exact', reading.key).sort(
+      compareBy(
+        (row) => countMissingFacets(row, query),
+        (row) => contradictsTypedMarks(row, reading),
+        isMinorSense,
+        getRank,
+      ),
+    );
+  return [
+    ...query.readings.flatMap(rankReading),
+    ...query.prefixKeys.flatMap((key) => filterRows(rows, 'prefix', key).sort(compareRows)),
+    ...filterRows(rows, 'substring').map(identifySubstringSense).sort(compareRows),
+  ];
+}
+
+/** Orders the rows of the query's language and keeps the best one of each entry. */
+export function rankMatches(allRows: readonly MatchRow[], query: ParsedQuery): MatchRow[] {
+  const rows = allRows.filter((row) => row.language === query.language);
+  const rankRows = query.language === 'de' ? rankGermanMatches : rankTranslationMatches;
+  return removeRepeatedRanks(rankRows(rows, query));
+}
