@@ -3,6 +3,7 @@ import {
   COLUMNS,
   PRONOUN_KINDS,
   PRONOUN_PARADIGMS,
+  PRONOUN_PERSONS,
   QUESTION_KINDS,
 } from '@wortfarbe/german-grammar';
 import type { Forms, PronounKind, PronounParts } from '@wortfarbe/german-grammar';
@@ -35,6 +36,7 @@ function createRowSchema(kinds: readonly PronounKind[]) {
     .object({
       ...commonColumns,
       kind: createEnumCell(kinds),
+      persons: createListCell(createEnumCell(PRONOUN_PERSONS)),
       paradigm: createEnumCell(PRONOUN_PARADIGMS),
       stems: createListCell(textCell),
       columns: createListCell(createEnumCell(COLUMNS)),
@@ -51,6 +53,7 @@ function createRowSchema(kinds: readonly PronounKind[]) {
       grammar: {
         lemma: row.lemma,
         kind: row.kind,
+        persons: row.persons,
         paradigm: row.paradigm,
         stems: row.stems,
         columns: row.columns,

@@ -32,6 +32,7 @@ test('a compound pronoun marks both of its declining parts with the gender', () 
   const forms = markPronounForms({
     lemma: 'derselbe',
     kind: 'demonstrative',
+    persons: [],
     paradigm: 'definiteCompound',
     stems: ['selb'],
     columns: ['masculine'],

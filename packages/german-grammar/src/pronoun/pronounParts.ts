@@ -40,10 +40,25 @@ export const PRONOUN_PARADIGMS = [
 ] as const;
 export type PronounParadigm = (typeof PRONOUN_PARADIGMS)[number];
 
+export const PRONOUN_PERSONS = [
+  'firstSingular',
+  'secondSingular',
+  'thirdMasculine',
+  'thirdFeminine',
+  'thirdNeuter',
+  'firstPlural',
+  'secondPlural',
+  'thirdPlural',
+  'formal',
+] as const;
+export type PronounPerson = (typeof PRONOUN_PERSONS)[number];
+
 /** The principal parts of a pronoun, an article or a question word. */
 export interface PronounParts {
   lemma: string;
   kind: PronounKind;
+  /** The persons that a personal, reflexive or possessive pronoun stands for. */
+  persons: PronounPerson[];
   paradigm: PronounParadigm;
   /** The part before the ending, one per variant: `dies`; `eur`, `euer`. Empty if there is none. */
   stems: string[];
