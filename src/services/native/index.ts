@@ -1,10 +1,10 @@
-import BootSplash from 'react-native-bootsplash';
-import { getLocales } from 'react-native-localize';
 import type { Services } from '../types';
 import { openDictionary } from './dictionaryDatabase';
 import { haptics } from './haptics';
 import { layoutDirection } from './layoutDirection';
+import { getDeviceLanguageTags } from './locales';
 import { createSpeaker } from './speaker';
+import { hideSplashScreen } from './splashScreen';
 import { openUserDatabase } from './userDatabase';
 
 interface NativeServiceOptions {
@@ -19,8 +19,8 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     speaker: createSpeaker(),
     layoutDirection,
     haptics,
-    getDeviceLanguageTags: () => getLocales().map((locale) => locale.languageTag),
-    hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    getDeviceLanguageTags,
+    hideSplashScreen,
     appVersion: options.appVersion,
   };
 }
