@@ -1,1 +1,3 @@
 export { openNodeDatabase } from './nodeDatabase';
+export { ensureDictionaryBuilt, type BuiltDictionary } from './ensureDictionaryBuilt';
+export { openBuiltDictionary } from './openBuiltDictionary';

@@ -3,6 +3,7 @@ export * from './database';
 export { listArticleRules, loadArticleRule } from './entries/articleRules';
 export { listCategories } from './entries/categories';
 export { loadEntriesOfType, loadEntry, type EntryWithGrammar } from './entries/loadEntry';
+export { loadEntryRecords, type EntryRecord } from './entries/loadEntryRecords';
 export { loadEntrySummaries } from './entries/summaries';
 export * from './entries/types';
 export * from './quiz/quizNouns';

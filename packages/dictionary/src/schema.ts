@@ -64,18 +64,22 @@ CREATE TABLE compound_parts (
 ) WITHOUT ROWID;
 `;
 
-/** Runs last, so that its row is at the end of the file and any truncation removes it. */
-export const DICTIONARY_TRAILER = `
-CREATE TABLE trailer (format TEXT NOT NULL);
-INSERT INTO trailer VALUES ('${DICTIONARY_FORMAT}');
-`;
+/** Created last, so that its row is at the end of the file and any truncation removes it. */
+export const TRAILER_SCHEMA = 'CREATE TABLE trailer (format TEXT NOT NULL, version TEXT NOT NULL)';
+
+/** Resolves to the content hash that the file was built from. */
+export async function loadDictionaryVersion(database: Database): Promise<string> {
+  const [trailer] = await database.query<{ format: string; version: string }>(
+    'SELECT format, version FROM trailer',
+  );
+  if (trailer?.format !== DICTIONARY_FORMAT) {
+    const received = JSON.stringify(trailer?.format);
+    throw new Error(`Dictionary format must be "${DICTIONARY_FORMAT}"; received ${received}`);
+  }
+  return trailer.version;
+}
 
 /** Rejects if `database` is a truncated dictionary or another file. It reads only a few pages. */
 export async function validateDictionary(database: Database): Promise<void> {
-  const [trailer] = await database.query<{ format: string }>('SELECT format FROM trailer');
-  if (trailer?.format !== DICTIONARY_FORMAT) {
-    throw new Error(
-      `Dictionary format must be "${DICTIONARY_FORMAT}"; received ${JSON.stringify(trailer?.format)}`,
-    );
-  }
+  await loadDictionaryVersion(database);
 }

@@ -1,26 +1,16 @@
 import type { GrammarByWordType } from '@wortfarbe/german-grammar';
 
-import { LANGUAGES, type DisplayLanguages, type Language, type WordType } from '../classifications';
+import type { DisplayLanguages, Language, WordType } from '../classifications';
 import type { Database } from '../database';
 import { encodeFacets } from '../facets';
-import { SENSE_SEPARATOR } from '../schema';
-import { selectRows, sql } from '../sql';
+import { sql } from '../sql';
 import { loadNounRules } from './articleRules';
 import { loadCategories } from './categories';
 import { selectStoredEntries, type StoredEntry } from './details';
 import { loadEntrySummaries, pickByIds } from './summaries';
 import { getRequiredText, loadTexts, textKeys } from './texts';
+import { loadTranslations } from './translations';
 import type { Entry, EntrySummary } from './types';
-
-async function loadTranslations(database: Database, rank: number): Promise<Entry['translations']> {
-  const rows = await selectRows<{ language: Language; text: string }>(
-    database,
-    sql`SELECT language, text FROM translations WHERE language IN (${LANGUAGES}) AND rank = ${rank}`,
-  );
-  return Object.fromEntries(
-    rows.map(({ language, text }) => [language, text.split(SENSE_SEPARATOR)]),
-  );
-}
 
 async function loadNotes(database: Database, { id, annotations }: StoredEntry, language: Language) {
   const kind = annotations.pronounKind;
@@ -79,9 +69,9 @@ export async function loadEntry(
     return null;
   }
   const { labels = [], examples = [], categories: categorySlugs = [], rule } = stored.annotations;
-  const [translations, notes, cellExamples, relatedEntries, categories, [nounRule = null]] =
+  const [translationsByRank, notes, cellExamples, relatedEntries, categories, [nounRule = null]] =
     await Promise.all([
-      loadTranslations(database, stored.rank),
+      loadTranslations(database, [stored.rank]),
       loadNotes(database, stored, interfaceLanguage),
       loadCellExamples(database, stored, translationLanguage),
       loadRelatedEntries(database, stored, translationLanguage),
@@ -96,7 +86,7 @@ export async function loadEntry(
     grammar: stored.grammar,
     ipa: stored.ipa,
     labels,
-    translations,
+    translations: translationsByRank.get(stored.rank) ?? {},
     examples: examples.map(({ german, english }) => ({
       german,
       translation: { text: english, language: 'en' },

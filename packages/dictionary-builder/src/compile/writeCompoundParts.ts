@@ -1,0 +1,59 @@
+import { listGermanKeys, removeSpaces, type CompoundRole } from '@wortfarbe/dictionary';
+import type { Database as Connection } from 'better-sqlite3';
+
+import type { RankedEntry, RankedNoun } from './rankEntries';
+import { createRowWriter } from './rowWriter';
+
+/** The frequency assumed for a word that the corpus lacks. */
+const MIN_ZIPF = 1.5;
+/** Short parts fit into many words by accident, so they must be common. */
+const MIN_ZIPF_BY_LENGTH: Record<number, number> = { 1: Infinity, 2: 4, 3: 3 };
+const MIN_STEM_LENGTH = 3;
+
+type Part = [role: CompoundRole, spelling: string];
+
+function listNounParts({ lemma, grammar }: RankedNoun): Part[] {
+  if (grammar.takesNoArticle) {
+    return [['nounStem', lemma]];
+  }
+  const hasStem = lemma.endsWith('e') && lemma.length > MIN_STEM_LENGTH;
+  const plurals = grammar.plurals.filter((plural) => plural !== lemma).slice(0, 1);
+  return [
+    ['noun', lemma],
+    ...plurals.map((plural): Part => ['plural', plural]),
+    ...(hasStem ? [['nounStem', lemma.slice(0, -1)] satisfies Part] : []),
+  ];
+}
+
+function listParts(entry: RankedEntry): Part[] {
+  switch (entry.wordType) {
+    case 'noun':
+      return listNounParts(entry);
+    case 'verb': {
+      // rechnen gives Rechen-, as in Rechenfehler.
+      const stem = entry.lemma.replace(/e?n$/, '').replace(/(ch|[dg])n$/, '$1en');
+      return stem.length >= MIN_STEM_LENGTH ? [['verbStem', stem]] : [];
+    }
+    case 'adjective':
+    case 'adverb':
+    case 'preposition':
+    case 'number':
+      return [['other', entry.lemma]];
+    default:
+      return [];
+  }
+}
+
+export function writeCompoundParts(connection: Connection, entries: readonly RankedEntry[]): void {
+  const writePart = createRowWriter(connection, 'compound_parts');
+  for (const entry of entries.filter(({ lemma }) => !lemma.includes(' '))) {
+    const frequency = Math.round(Math.max(entry.zipf, MIN_ZIPF) * 100);
+    for (const [role, spelling] of listParts(entry)) {
+      if (entry.zipf >= (MIN_ZIPF_BY_LENGTH[spelling.length] ?? 0)) {
+        for (const key of listGermanKeys(spelling)) {
+          writePart(removeSpaces(key), entry.rank, role, spelling, frequency);
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import { listGermanKeys, removeReflexivePronoun } from '@wortfarbe/dictionary';
+import { listSearchForms, type SearchForm } from '@wortfarbe/german-grammar';
+import type { Database as Connection } from 'better-sqlite3';
+
+import type { RankedEntry } from './rankEntries';
+import { createRowWriter } from './rowWriter';
+
+/** A query loses its auxiliary, `am` and `sich`, so the index needs none of them. */
+function listIndexedForms(entry: RankedEntry): SearchForm[] {
+  const seenForms = new Set([removeReflexivePronoun(entry.lemma)]);
+  return listSearchForms(entry)
+    .filter(({ formKey }) => !formKey.startsWith('perfect.'))
+    .map(({ form, formKey }) => ({ form: form.replace(/^am /, ''), formKey }))
+    .filter(({ form }) => !seenForms.has(form) && seenForms.add(form));
+}
+
+export function writeForms(connection: Connection, entries: readonly RankedEntry[]): void {
+  const writeForm = createRowWriter(connection, 'forms');
+  const writeFormKey = createRowWriter(connection, 'form_keys');
+  const formKeyIds = new Map<string, number>();
+  for (const entry of entries) {
+    for (const { form, formKey } of listIndexedForms(entry)) {
+      const formKeyId = formKeyIds.get(formKey) ?? formKeyIds.size;
+      formKeyIds.set(formKey, formKeyId);
+      for (const key of listGermanKeys(form)) {
+        writeForm(key, entry.rank, formKeyId, form === key ? '' : form);
+      }
+    }
+  }
+  formKeyIds.forEach((id, formKey) => writeFormKey(id, formKey));
+}
