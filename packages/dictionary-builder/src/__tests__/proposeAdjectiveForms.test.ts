@@ -18,6 +18,7 @@ describe('proposeAdjectiveForms', () => {
     ['breit', 'breitest'],
     ['hübsch', 'hübschest'],
     ['praktisch', 'praktischst'],
+    ['typisch', 'typischst'],
     ['spannend', 'spannendst'],
     ['lächelnd', 'lächelndst'],
     ['gebildet', 'gebildetst'],

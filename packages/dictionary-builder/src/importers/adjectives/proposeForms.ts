@@ -72,7 +72,7 @@ function findIrregularComparison(lemma: string): Comparison | null {
 }
 
 function listSuperlativeEndings(lemma: string): string[] {
-  if (/[aeiouäöü].*isch$/.test(lemma) && !lemma.endsWith('frisch')) {
+  if (/[aeiouyäöü].*isch$/.test(lemma) && !lemma.endsWith('frisch')) {
     return ['st'];
   }
   if (UNSTRESSED_DENTAL_PATTERN.test(lemma)) {
