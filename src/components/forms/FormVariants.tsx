@@ -1,0 +1,30 @@
+import type { MarkedForm } from '@wortfarbe/german-grammar';
+import type { ReactElement } from 'react';
+import { GermanText } from '../Text';
+import { FormSpans, type EndingColor } from './FormSpans';
+
+interface FormVariantsProps {
+  variants: MarkedForm[];
+  fontSize: number;
+  endingColor?: EndingColor;
+}
+
+/** One line for each variant, the preferred one in ink. A dash stands for a missing form. */
+export function FormVariants({ variants, fontSize, endingColor }: FormVariantsProps): ReactElement {
+  if (variants.length === 0) {
+    return (
+      <GermanText size={fontSize} color="textMuted">
+        –
+      </GermanText>
+    );
+  }
+  return (
+    <>
+      {variants.map((form, index) => (
+        <GermanText key={index} size={fontSize} color={index === 0 ? 'text' : 'textMuted'}>
+          <FormSpans form={form} endingColor={endingColor} />
+        </GermanText>
+      ))}
+    </>
+  );
+}

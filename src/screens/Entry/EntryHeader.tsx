@@ -1,0 +1,79 @@
+import type { Entry } from '@wortfarbe/dictionary';
+import type { MarkedForms } from '@wortfarbe/german-grammar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HeadwordText, useHeadwordSize } from '../../components/HeadwordText';
+import { PlayButton } from '../../components/PlayButton';
+import { RichText } from '../../components/RichText';
+import { Tag } from '../../components/Tag';
+import { GermanText } from '../../components/Text';
+import { fontSizes, sizes, spacing } from '../../theme';
+import { formatSpokenHeadword } from '../../utils/articles';
+import { describeEntry } from './describeEntry';
+
+const SCREEN_PADDING = 2 * spacing.lg;
+
+export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms }): ReactElement {
+  const { t } = useTranslation();
+  const sizeBesideButton = useHeadwordSize(
+    entry.lemma,
+    SCREEN_PADDING + sizes.touchTarget + spacing.sm,
+  );
+  const sizeAtFullWidth = useHeadwordSize(entry.lemma, SCREEN_PADDING);
+  // A long word takes the full width, and the play button moves down beside the details.
+  const isLongWord = sizeBesideButton < fontSizes.title;
+  const headword = (
+    <HeadwordText
+      role="heading"
+      headword={entry}
+      weight="bold"
+      size={isLongWord ? sizeAtFullWidth : sizeBesideButton}
+    />
+  );
+  return (
+    <View style={styles.header}>
+      {isLongWord && headword}
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          {!isLongWord && headword}
+          <View style={styles.tags}>
+            <View accessible aria-label={t('common.level', { level: entry.cefr })}>
+              <Tag text={entry.cefr} />
+            </View>
+            {entry.labels.map((label) => (
+              <Tag key={label} text={t(`grammar.labels.${label}`)} />
+            ))}
+            {entry.ipa !== null && (
+              <GermanText
+                aria-hidden
+                typeface="sans"
+                size="caption"
+                color="textMuted"
+                style={styles.ipa}
+              >
+                [{entry.ipa}]
+              </GermanText>
+            )}
+          </View>
+        </View>
+        <PlayButton text={formatSpokenHeadword(entry)} />
+      </View>
+      <RichText text={describeEntry(entry, forms, t)} size="caption" color="textMuted" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  ipa: { flexShrink: 1 },
+});
