@@ -1,7 +1,7 @@
 export * from './classifications';
 export * from './database';
 export { listArticleRules, loadArticleRule } from './entries/articleRules';
-export { listCategories } from './entries/categories';
+export { listCategories, listCategoryNouns } from './entries/categories';
 export { loadEntriesOfType, loadEntry, type EntryWithGrammar } from './entries/loadEntry';
 export { loadEntryRecords, type EntryRecord } from './entries/loadEntryRecords';
 export { loadEntrySummaries } from './entries/summaries';

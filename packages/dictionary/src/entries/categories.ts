@@ -1,8 +1,9 @@
 import type { Language } from '../classifications';
 import type { Database } from '../database';
 import { selectRows, sql, type SqlFragment } from '../sql';
+import { selectSummaries } from './summaries';
 import { getRequiredText, loadTexts, textKeys } from './texts';
-import type { Category } from './types';
+import type { Category, EntrySummary } from './types';
 
 async function selectCategories(
   database: Database,
@@ -35,4 +36,15 @@ export async function loadCategories(
   }
   const categories = await selectCategories(database, sql`slug IN (${slugs})`, language);
   return categories.sort((left, right) => slugs.indexOf(left.slug) - slugs.indexOf(right.slug));
+}
+
+/** Ordered by level, then frequency. */
+export async function listCategoryNouns(
+  database: Database,
+  slug: string,
+  language: Language,
+): Promise<EntrySummary[]> {
+  const condition = sql`rank IN (SELECT rank FROM category_nouns WHERE category = ${slug})
+    ORDER BY rank`;
+  return [...(await selectSummaries(database, condition, language)).values()];
 }

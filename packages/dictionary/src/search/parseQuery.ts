@@ -14,6 +14,7 @@ import {
 } from './germanFunctionWords';
 
 const OUTER_PUNCTUATION = /^[^\p{L}\p{N}%_]+|[^\p{L}\p{M}\p{N}%_]+$/gu;
+const CONTRACTED_ES = /'s\b/g;
 const NON_FINITE_ENDING = /(?:t|en|an|ln|rn)$/;
 const MIN_JOINED_WORD_LENGTH = 3;
 const MAX_WORD_READING_COUNT = 6;
@@ -38,6 +39,8 @@ export interface ParsedQuery {
   prefixKeys: string[];
   /** What the function words say about the entry: `die See` is a feminine noun. */
   expectedFacets: Facet[];
+  /** The text in round brackets, as in `bank (of a river)`; empty if there is none. */
+  clarifier: string;
 }
 
 type Interpretation = Pick<ParsedQuery, 'core' | 'wordReadings' | 'expectedFacets'> & {
@@ -85,6 +88,7 @@ function listExpectedFacets(words: Reading[], core: Reading): Facet[] {
 
 function interpretGerman(whole: Reading): Interpretation {
   const words = whole.text
+    .replace(CONTRACTED_ES, ' es')
     .split(' ')
     .map((word) => createGermanReading(word.replace(OUTER_PUNCTUATION, '')))
     .filter((word) => word.key !== '');
@@ -136,6 +140,7 @@ export function parseQuery(query: string, language: Language): ParsedQuery | nul
     language,
     whole,
     core,
+    clarifier: /\(.+\)/.exec(query)?.[0] ?? '',
     readings: listDistinctReadings([whole, ...readings, joinWords(core), ...joinedWhole]),
     prefixKeys: listDistinctReadings([whole, core, joinWords(core)]).map(({ key }) => key),
   };

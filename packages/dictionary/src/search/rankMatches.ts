@@ -57,14 +57,16 @@ function rankGermanReading(rows: MatchRow[], query: ParsedQuery, reading: Readin
 function rankGermanMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[] {
   const { readings, wordReadings, prefixKeys, core } = query;
   const participleKey = getParticipleKey(core);
-  const listForms = (key: string) => filterRows(rows, 'form', key);
+  const getDistance = (row: MatchRow) => getGermanSpellingDistance(row, core);
+  const listForms = (key: string) =>
+    filterRows(rows, 'form', key).sort(compareBy(getRank, getDistance));
   return [
     ...readings.flatMap((reading) => rankGermanReading(rows, query, reading)),
-    ...(participleKey ? listForms(participleKey).sort(compareBy(getRank)) : []),
+    ...(participleKey ? listForms(participleKey) : []),
     ...prefixKeys.flatMap((key) =>
       [...filterRows(rows, 'prefix', key), ...listForms(key)].sort(compareBy(getRank)),
     ),
-    ...readings.flatMap(({ key }) => listForms(key).sort(compareBy(getRank))),
+    ...readings.flatMap(({ key }) => listForms(key)),
     ...filterRows(rows, 'substring').sort(compareBy(getRank)),
     ...wordReadings.flatMap((reading) => rankGermanReading(rows, query, reading)),
   ];
@@ -87,6 +89,7 @@ function rankTranslationMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[
   const rankReading = (reading: Reading) =>
     filterRows(rows, 'exact', reading.key).sort(
       compareBy(
+        (row) => !getMatchedSense(row).includes(query.clarifier),
         (row) => countMissingFacets(row, query),
         (row) => contradictsTypedMarks(row, reading),
         isMinorSense,

@@ -8,7 +8,7 @@ function listDistinctKeys(keys: string[]): string[] {
   return [...new Set(keys)].filter((key) => key !== '');
 }
 
-/** A key of two words is also indexed as one: e-mail, ice cream, Rad fahren. */
+/** A key of two words is also indexed as one: E-Mail, Rad fahren. */
 function addJoinedKey(key: string): string[] {
   return key.split(' ').length === 2 ? [key, removeSpaces(key)] : [key];
 }
@@ -36,11 +36,11 @@ export function listLemmaKeys(lemma: string): string[] {
 export function listSenseKeys(sense: string, language: Language, wordType: WordType): string[] {
   const text = removeClarifier(sense);
   const stripped = stripLeadingWords(text, language);
-  if (stripped?.wordType !== wordType) {
-    return listDistinctKeys(addJoinedKey(foldText(text)));
-  }
+  const core = stripped?.wordType === wordType ? stripped.text : text;
+  // Joining at a space would let `dog` find `do gymnastics`. Persian spells compounds both ways.
+  const isJoinable = language === 'fa' || !core.includes(' ');
+  const keys = isJoinable ? addJoinedKey(foldText(core)) : [foldText(core)];
   // A verb needs no key with its marker, because a query loses the same marker.
-  const keys = addJoinedKey(foldText(stripped.text));
   return listDistinctKeys(wordType === 'verb' ? keys : [foldText(text), ...keys]);
 }
 
