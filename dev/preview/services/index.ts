@@ -11,6 +11,7 @@ export const browserServices: Services = {
   layoutDirection,
   haptics: { trigger: () => undefined },
   getDeviceLanguageTags: () => [...navigator.languages],
+  isScreenReaderEnabled: async () => false,
   hideSplashScreen: async () => undefined,
   appVersion: version,
 };

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import type { Services } from '../types';
 import { openDictionary } from './dictionaryDatabase';
 import { haptics } from './haptics';
@@ -20,6 +21,7 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     layoutDirection,
     haptics,
     getDeviceLanguageTags,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     hideSplashScreen,
     appVersion: options.appVersion,
   };

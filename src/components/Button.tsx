@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const CONTENT_COLORS = {
+  primary: 'background',
+  secondary: 'text',
+  plain: 'text',
+  destructive: 'accent',
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof CONTENT_COLORS;
+  icon?: IconName;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isDisabled,
+  isBusy,
+  style,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = CONTENT_COLORS[variant];
+  return (
+    <Touchable
+      label={label}
+      onPress={isBusy ? undefined : onPress}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <Text
+        size={isCompact ? 'body' : 'large'}
+        weight="bold"
+        color={color}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  compact: { minHeight: sizes.touchTarget, borderRadius: radii.pill },
+  primary: { backgroundColor: colors.text },
+  secondary: { backgroundColor: colors.surfaceVariant },
+  plain: {},
+  destructive: { backgroundColor: colors.surfaceVariant },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { createStyles, radii, sizes, spacing } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirm: ButtonProps;
+  cancelLabel?: string;
+  onCancel: () => void;
+}
+
+/** Visible while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirm,
+  cancelLabel,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay onClose={onCancel} style={styles.overlay}>
+      <ScrollView
+        role="alertdialog"
+        aria-label={title}
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
+        <Text role="heading" size="heading" typeface="serif" weight="medium">
+          {title}
+        </Text>
+        <Text color="textMuted" style={styles.message}>
+          {message}
+        </Text>
+        <Button {...confirm} />
+        <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  overlay: { justifyContent: 'center', padding: spacing.xl },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  message: { marginBottom: spacing.md },
+}));

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import type { EntrySummary, LocalizedText, TextRange } from '@wortfarbe/dictionary';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View, type PressableProps } from 'react-native';
+import { useSetting } from '../hooks/useSettings';
+import type { AppNavigation } from '../navigation/types';
+import { createStyles, spacing } from '../theme';
+import { formatHeadword } from '../utils/articles';
+import { removeGermanMarkup } from '../utils/germanMarkup';
+import { EntryBadge } from './Badge';
+import { HighlightedText } from './HighlightedText';
+import { EnglishMark } from './LocalizedContent';
+import { RichText } from './RichText';
+import { Tag } from './Tag';
+import { Text } from './Text';
+
+interface RowPressableProps extends Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'style' | 'children'
+> {
+  onPress: () => void;
+}
+
+export interface EntryRowProps {
+  entry: EntrySummary;
+  lemmaRange?: TextRange | null;
+  /** Replaces the entry's first translation. */
+  matchedTranslation?: LocalizedText & { range: TextRange | null };
+  /** A third line. May hold German in square brackets. */
+  note?: string;
+  /** The form at which the entry opens. */
+  formKey?: string;
+  /** Replaces the level. */
+  tag?: string;
+  /** A control beside the row, in place of the tag. */
+  action?: ReactNode;
+  /** A swipeable row passes the Pressable of react-native-gesture-handler. */
+  PressableComponent?: ComponentType<RowPressableProps>;
+}
+
+/** A list row that opens its entry. */
+export function EntryRow({
+  entry,
+  lemmaRange,
+  matchedTranslation,
+  note,
+  formKey,
+  tag = entry.cefr,
+  action,
+  PressableComponent = Pressable,
+}: EntryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation<AppNavigation>();
+  const translationLanguage = useSetting('translationLanguage');
+  const translation = matchedTranslation ?? entry.translation;
+  const wordType = t(
+    entry.isPluralOnly ? 'common.pluralOnly' : `common.wordTypes.${entry.wordType}`,
+  );
+  const label = [
+    formatHeadword(entry),
+    wordType,
+    translation.text,
+    note && removeGermanMarkup(note),
+    tag,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <View style={styles.row}>
+      <View style={styles.main}>
+        <PressableComponent
+          role="button"
+          aria-label={label}
+          onPress={() => navigation.push('Entry', { entryId: entry.id, formKey })}
+          style={({ pressed }) => [
+            styles.content,
+            action ? styles.contentBeforeAction : null,
+            pressed && styles.pressed,
+          ]}
+        >
+          <EntryBadge entry={entry} />
+          <View style={styles.main}>
+            <HighlightedText
+              text={entry.lemma}
+              range={lemmaRange}
+              typeface="serif"
+              size="lemma"
+              language="de"
+              weight={lemmaRange ? 'regular' : 'medium'}
+            />
+            <View style={styles.details}>
+              <Text size="caption" color="textMuted">
+                {wordType} ·
+              </Text>
+              <HighlightedText
+                text={translation.text}
+                range={matchedTranslation?.range}
+                language={translation.language}
+                size="caption"
+                color="textMuted"
+                style={styles.translation}
+              />
+              {translation.language === 'en' && translationLanguage !== 'en' && <EnglishMark />}
+            </View>
+            {note !== undefined && <RichText text={note} size="caption" color="textMuted" />}
+          </View>
+          {action ? null : <Tag text={tag} />}
+        </PressableComponent>
+      </View>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
+  main: { flex: 1 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + spacing.xs / 2,
+  },
+  contentBeforeAction: { paddingEnd: 0 },
+  pressed: { backgroundColor: colors.surfaceVariant },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  translation: { flexShrink: 1 },
+  action: { paddingEnd: spacing.xs },
+}));

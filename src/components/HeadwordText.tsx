@@ -1,0 +1,45 @@
+import { Fragment, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { fontSizes, sizes } from '../theme';
+import { listArticles, type Headword } from '../utils/articles';
+import { fitFontSize } from '../utils/fitFontSize';
+import { GermanText, Span, type TextProps } from './Text';
+
+/** The articles of `headword` in their colours, followed by a space. Goes inside a GermanText. */
+export function ArticleSpans({ headword }: { headword: Headword }): ReactElement {
+  const articles = listArticles(headword);
+  return (
+    <>
+      {articles.map(({ text, gender }, index) => (
+        <Fragment key={text}>
+          <Span color={gender ?? undefined}>{text}</Span>
+          {index < articles.length - 1 ? '/' : ' '}
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+/** Returns the headword size at which `text` fits the content column less `reservedWidth`. */
+export function useHeadwordSize(text: string, reservedWidth: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = (Math.min(width, sizes.contentWidth) - reservedWidth) / fontScale;
+  return fitFontSize({
+    text,
+    availableWidth,
+    minSize: fontSizes.body,
+    maxSize: fontSizes.headword,
+  });
+}
+
+export function HeadwordText({
+  headword,
+  ...props
+}: TextProps & { headword: Headword }): ReactElement {
+  return (
+    <GermanText weight="medium" {...props}>
+      <ArticleSpans headword={headword} />
+      {headword.lemma}
+    </GermanText>
+  );
+}

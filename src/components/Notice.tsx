@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, radii, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { RichText } from './RichText';
+
+interface NoticeProps {
+  text: string;
+  icon?: IconName;
+  isWarning?: boolean;
+}
+
+export function Notice({
+  text,
+  isWarning,
+  icon = isWarning ? 'circle-alert' : 'info',
+}: NoticeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role={isWarning ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
+      <Icon name={icon} color={isWarning ? 'accent' : 'textMuted'} />
+      <RichText
+        text={text}
+        size="caption"
+        color={isWarning ? 'accent' : 'textMuted'}
+        style={styles.text}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.surfaceVariant,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { getDirection } from '../i18n/languages';
+import { useInterfaceLanguage } from '../i18n/useInterfaceLanguage';
+import { findGenderOfArticle } from '../utils/articles';
+import { getIsolates } from '../utils/bidi';
+import { splitGermanSpans } from '../utils/germanMarkup';
+import { Span, Text, type TextProps } from './Text';
+
+export interface RichTextProps extends TextProps {
+  /** Localised text with its German parts in square brackets. */
+  text: string;
+  /** Colours der, die and das by gender. Only for text in which they are nominative singular. */
+  hasArticleColors?: boolean;
+}
+
+export function RichText({
+  text,
+  hasArticleColors,
+  children,
+  ...props
+}: RichTextProps): ReactElement {
+  const interfaceLanguage = useInterfaceLanguage();
+  const [isolateStart, isolateEnd] = getIsolates(
+    'ltr',
+    getDirection(props.language ?? interfaceLanguage),
+  );
+  return (
+    <Text {...props}>
+      {splitGermanSpans(text).map((span, spanIndex) =>
+        span.isGerman ? (
+          <Span key={spanIndex} weight="medium">
+            {isolateStart}
+            {hasArticleColors ? colorArticles(span.text) : span.text}
+            {isolateEnd}
+          </Span>
+        ) : (
+          span.text
+        ),
+      )}
+      {children}
+    </Text>
+  );
+}
+
+function colorArticles(germanText: string): ReactElement[] {
+  return germanText.split(/([ /])/).map((word, index) => (
+    <Span key={index} color={findGenderOfArticle(word)}>
+      {word}
+    </Span>
+  ));
+}

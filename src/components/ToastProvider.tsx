@@ -1,0 +1,85 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, durationsMs, radii, sizes, spacing } from '../theme';
+import { createRequiredContext } from '../utils/createRequiredContext';
+import { RichText } from './RichText';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { removeGermanMarkup } from '../utils/germanMarkup';
+
+const TOAST_DURATION_MS = 6000;
+/** Keeps the toast above the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 148;
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const [ToastContext, useShowToast] = createRequiredContext<(toast: Toast) => void>('ToastContext');
+export { useShowToast };
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (toast === null) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(removeGermanMarkup(toast.message));
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View
+          pointerEvents="box-none"
+          style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        >
+          <Animated.View
+            role="alert"
+            entering={FadeIn.duration(durationsMs.short)}
+            style={styles.toast}
+          >
+            <RichText text={toast.message} color="background" style={styles.message} />
+            {toast.action && (
+              <Touchable label={toast.action.label} onPress={runAction} style={styles.action}>
+                <Text weight="bold" color="background">
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </Animated.View>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  anchor: { position: 'absolute', start: spacing.lg, end: spacing.lg, alignItems: 'center' },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.text,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+}));

@@ -1,0 +1,53 @@
+import type { UserScope } from './userScope';
+
+export interface Favourite {
+  entryId: number;
+  addedAt: number;
+}
+
+/** Most recently added first. */
+export function listFavourites({ database, ownerId }: UserScope): Promise<Favourite[]> {
+  return database.query<Favourite>(
+    `SELECT entry_id AS entryId, added_at AS addedAt FROM favourites
+     WHERE owner_id = ? AND is_deleted = 0 ORDER BY added_at DESC, entry_id`,
+    [ownerId],
+  );
+}
+
+export async function listFavouriteIds(scope: UserScope): Promise<number[]> {
+  return (await listFavourites(scope)).map((favourite) => favourite.entryId);
+}
+
+export async function isFavourite(
+  { database, ownerId }: UserScope,
+  entryId: number,
+): Promise<boolean> {
+  const rows = await database.query(
+    'SELECT 1 FROM favourites WHERE owner_id = ? AND entry_id = ? AND is_deleted = 0',
+    [ownerId, entryId],
+  );
+  return rows.length > 0;
+}
+
+export interface FavouriteChange {
+  entryId: number;
+  isStarred: boolean;
+  /** Restores the position of a favourite whose removal is undone. */
+  addedAt?: number;
+}
+
+/** A removal leaves a tombstone. `updated_at` always grows, even if the clock went back. */
+export function setFavourite(
+  { database, ownerId }: UserScope,
+  { entryId, isStarred, addedAt }: FavouriteChange,
+  nowMs: number,
+): Promise<void> {
+  return database.executeBatch([
+    {
+      sql: `INSERT OR REPLACE INTO favourites (owner_id, entry_id, added_at, is_deleted, updated_at, is_synced)
+            SELECT ?, ?, ?, ?, max(CAST(? AS INTEGER), coalesce(max(updated_at) + 1, 0)), 0
+            FROM favourites WHERE owner_id = ? AND entry_id = ?`,
+      parameters: [ownerId, entryId, addedAt ?? nowMs, isStarred ? 0 : 1, nowMs, ownerId, entryId],
+    },
+  ]);
+}

@@ -1,0 +1,31 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useDirection } from '../components/DirectionView';
+import { QuizScreen } from '../screens/Quiz/QuizScreen';
+import { ResultsScreen } from '../screens/Results/ResultsScreen';
+import { useTheme } from '../theme';
+import { sharedScreens, Stack, stackOptions } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+export function RootNavigator(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer
+      theme={theme}
+      direction={useDirection()}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Quiz" component={QuizScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Results" component={ResultsScreen} options={{ animation: 'fade' }} />
+        {sharedScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,92 @@
+import type { QuizNoun } from '@wortfarbe/dictionary';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { DirectionView } from '../../components/DirectionView';
+import { useHeadwordSize } from '../../components/HeadwordText';
+import { GermanText, Span } from '../../components/Text';
+import { createStyles, durationsMs, getSizeStyle, sizes, spacing, useTheme } from '../../theme';
+import { formatHeadword, listArticles } from '../../utils/articles';
+
+const ARTICLE_WIDTH_EM = 1.8;
+const CARD_INSET = 2 * (spacing.lg + spacing.md);
+
+/** The article's slot has the same size for every noun, so it gives nothing away and nothing moves. */
+export function QuizHeadword({
+  noun,
+  isAnswered,
+}: {
+  noun: QuizNoun;
+  isAnswered: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const size = useHeadwordSize(noun.lemma, CARD_INSET);
+  const articles = listArticles(noun);
+  const [gender] = noun.genders;
+  const ending = isAnswered && noun.rule && !noun.rule.isException ? (noun.rule.ending ?? '') : '';
+  const stemLength = noun.lemma.length - ending.length;
+  const slotSize = {
+    width: size * fontScale * ARTICLE_WIDTH_EM,
+    height: (getSizeStyle(size, 'de').lineHeight ?? size) * fontScale,
+  };
+  return (
+    <DirectionView
+      direction="ltr"
+      accessible
+      role="heading"
+      accessibilityLanguage="de"
+      aria-label={isAnswered ? formatHeadword(noun) : noun.lemma}
+      style={styles.row}
+    >
+      <View style={[styles.slot, slotSize]}>
+        {isAnswered ? (
+          <Animated.View entering={FadeIn.duration(durationsMs.short)}>
+            {articles.map((article) => (
+              <GermanText
+                key={article.text}
+                size={articles.length > 1 ? size / 2 : size}
+                weight="medium"
+                color={article.gender ?? 'text'}
+                isCentered
+              >
+                {article.text}
+              </GermanText>
+            ))}
+          </Animated.View>
+        ) : (
+          <View style={styles.blank} />
+        )}
+      </View>
+      <GermanText size={size} weight="medium" isCentered style={styles.lemma}>
+        {noun.lemma.slice(0, stemLength)}
+        <Span style={[styles.ending, gender && { textDecorationColor: colors.genderText[gender] }]}>
+          {noun.lemma.slice(stemLength)}
+        </Span>
+      </GermanText>
+    </DirectionView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+  slot: { alignItems: 'center', justifyContent: 'center' },
+  blank: {
+    position: 'absolute',
+    start: spacing.xs,
+    end: spacing.xs,
+    bottom: '18%',
+    height: sizes.strongBorder,
+    backgroundColor: colors.outline,
+  },
+  lemma: { flexShrink: 1 },
+  ending: { textDecorationLine: 'underline' },
+}));

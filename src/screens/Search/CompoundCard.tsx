@@ -1,0 +1,43 @@
+import type { CompoundSplit } from '@wortfarbe/dictionary';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RowGroup } from '../../components/Card';
+import { EntryRow } from '../../components/EntryRow';
+import { HeadwordText, useHeadwordSize } from '../../components/HeadwordText';
+import { RichText } from '../../components/RichText';
+import { Section } from '../../components/Section';
+import { createStyles, fontSizes, spacing } from '../../theme';
+import { formatHeadword } from '../../utils/articles';
+
+export function CompoundCard({ compound }: { compound: CompoundSplit }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const size = Math.min(fontSizes.heading, useHeadwordSize(compound.word, 4 * spacing.lg));
+  return (
+    <Section title={t('search.compoundTitle')}>
+      <RowGroup>
+        <View style={styles.header}>
+          <HeadwordText headword={{ ...compound.head, lemma: compound.word }} size={size} />
+          <RichText
+            text={t('search.compoundInferred', { head: formatHeadword(compound.head) })}
+            hasArticleColors={!compound.head.isPluralOnly}
+            size="caption"
+            color="textMuted"
+          />
+        </View>
+        {compound.parts.map(({ entry, linkingElement }, index) => (
+          <EntryRow
+            key={index}
+            entry={entry}
+            note={
+              linkingElement ? t('search.linkingElement', { element: linkingElement }) : undefined
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const useStyles = createStyles(() => ({ header: { gap: spacing.xs, padding: spacing.lg } }));

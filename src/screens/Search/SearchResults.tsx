@@ -1,0 +1,59 @@
+import { MAX_RESULT_COUNT } from '@wortfarbe/dictionary';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+import { NoDirectResults, type ClearActions } from './NoDirectResults';
+import { SearchResultRow } from './SearchResultRow';
+import type { Search } from './useSearch';
+
+export function SearchResults({
+  search,
+  ...clearActions
+}: ClearActions & { search: Search }): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlatList>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
+
+  if (search.results.length === 0) {
+    return <NoDirectResults search={search} {...clearActions} />;
+  }
+  return (
+    <CardList
+      ref={listRef}
+      items={search.results}
+      renderRow={(result) => <SearchResultRow result={result} />}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {search.results.length === MAX_RESULT_COUNT && (
+            <Text size="caption" color="textMuted" isCentered>
+              {t('search.limitReached', { limit: MAX_RESULT_COUNT })}
+            </Text>
+          )}
+          {search.hasHiddenMatches && (
+            <>
+              <Text size="caption" color="textMuted" isCentered>
+                {t('search.someHidden')}
+              </Text>
+              <Button
+                isCompact
+                variant="secondary"
+                label={t('search.clearFilters')}
+                onPress={clearActions.onClearFilters}
+              />
+            </>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.lg },
+});

@@ -1,0 +1,100 @@
+import type { Language } from '@wortfarbe/dictionary';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { LanguageSheet } from '../../components/LanguageSheet';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { saveSettings } from '../../database/settings';
+import { useDisplayLanguages, useUpdateSettings } from '../../hooks/useSettings';
+import { useUserMutation } from '../../hooks/useUserData';
+import { getDirection, LANGUAGE_NAMES } from '../../i18n/languages';
+import { useServices } from '../../services/ServicesContext';
+import { useAppStore } from '../../store/hooks';
+
+function RestartDialog({
+  language,
+  onCancel,
+}: {
+  language: Language;
+  onCancel: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { layoutDirection } = useServices();
+  // As a mutation it runs after every pending write, and a failed save prevents the restart.
+  const {
+    mutate: restart,
+    isPending,
+    isSuccess,
+  } = useUserMutation(async ({ scope }) => {
+    await saveSettings(scope.database, {
+      ...store.getState().settings,
+      interfaceLanguage: language,
+    });
+    layoutDirection.setRtl(getDirection(language) === 'rtl');
+    layoutDirection.restartApp();
+  });
+  return (
+    <ConfirmDialog
+      title={t('settings.restart.title')}
+      message={t('settings.restart.message')}
+      confirm={{
+        label: t('settings.restart.confirm'),
+        isBusy: isPending || isSuccess,
+        onPress: () => restart(undefined, { onError: onCancel }),
+      }}
+      onCancel={onCancel}
+    />
+  );
+}
+
+export function LanguageSection(): ReactElement {
+  const { t } = useTranslation();
+  const languages = useDisplayLanguages();
+  const updateSettings = useUpdateSettings();
+  const [openSetting, setOpenSetting] = useState<keyof typeof languages | null>(null);
+  const [restartLanguage, setRestartLanguage] = useState<Language | null>(null);
+
+  function selectLanguage(setting: keyof typeof languages, language: Language): void {
+    if (
+      setting === 'interfaceLanguage' &&
+      getDirection(language) !== getDirection(languages.interfaceLanguage)
+    ) {
+      setRestartLanguage(language);
+    } else {
+      updateSettings({ [setting]: language });
+    }
+  }
+
+  return (
+    <Section title={t('settings.languages')}>
+      <RowGroup>
+        <ListRow
+          icon="globe"
+          label={t('settings.interfaceLanguage')}
+          value={LANGUAGE_NAMES[languages.interfaceLanguage]}
+          onPress={() => setOpenSetting('interfaceLanguage')}
+        />
+        <ListRow
+          icon="languages"
+          label={t('settings.translationLanguage')}
+          value={LANGUAGE_NAMES[languages.translationLanguage]}
+          onPress={() => setOpenSetting('translationLanguage')}
+        />
+      </RowGroup>
+      {openSetting && (
+        <LanguageSheet
+          title={t(`settings.${openSetting}`)}
+          selectedId={languages[openSetting]}
+          onSelect={(language) => selectLanguage(openSetting, language)}
+          onClose={() => setOpenSetting(null)}
+        />
+      )}
+      {restartLanguage && (
+        <RestartDialog language={restartLanguage} onCancel={() => setRestartLanguage(null)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Database } from '@wortfarbe/dictionary';
+
+export interface Speaker {
+  /** Resolves to whether a German voice that needs no network is installed. Never rejects. */
+  checkVoice(): Promise<boolean>;
+  /** Interrupts the current utterance. `rate` is a multiplier from 0.5 to 1.5. */
+  speak(text: string, rate: number): Promise<void>;
+  stop(): Promise<void>;
+  /** Opens the voice installer. Absent where the platform has none. */
+  installVoice?: () => Promise<void>;
+}
+
+export interface LayoutDirection {
+  /** The direction that the platform applied when the app started. */
+  isRtl: boolean;
+  /** Stores the direction for the next start. */
+  setRtl(isRtl: boolean): void;
+  restartApp(): void;
+}
+
+export type HapticFeedback = 'success' | 'error' | 'selection';
+
+export interface Haptics {
+  trigger(feedback: HapticFeedback): void;
+}
+
+/** Everything that touches the device. Each entry point passes its own implementations to App. */
+export interface Services {
+  /** Called again on retry. Rejects if no valid dictionary can be opened. */
+  openDictionary(): Promise<Database>;
+  /** Creates the file if it is absent. Never deletes or overwrites it. */
+  openUserDatabase(): Promise<Database>;
+  speaker: Speaker;
+  layoutDirection: LayoutDirection;
+  haptics: Haptics;
+  /** BCP 47 tags, most preferred first. */
+  getDeviceLanguageTags(): string[];
+  isScreenReaderEnabled(): Promise<boolean>;
+  hideSplashScreen(): Promise<void>;
+  appVersion: string;
+}

@@ -1,0 +1,5 @@
+export * from './createStyles';
+export * from './ThemeContext';
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './typography';

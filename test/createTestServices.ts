@@ -1,0 +1,25 @@
+import { openNodeDatabase } from '@wortfarbe/dictionary-builder';
+import type { Services } from '../src/services/types';
+import { FakeSpeaker } from './FakeSpeaker';
+import { getDictionary, keepOpen } from './testDatabases';
+
+export interface TestServices extends Services {
+  speaker: FakeSpeaker;
+}
+
+/** A fresh install: the real dictionary, an empty user database, and fakes for the device. */
+export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
+  const userDatabase = keepOpen(openNodeDatabase(':memory:'));
+  return {
+    openDictionary: getDictionary,
+    openUserDatabase: async () => userDatabase,
+    speaker: new FakeSpeaker(),
+    layoutDirection: { isRtl: false, setRtl: jest.fn(), restartApp: jest.fn() },
+    haptics: { trigger: jest.fn() },
+    getDeviceLanguageTags: () => ['en-GB'],
+    isScreenReaderEnabled: async () => false,
+    hideSplashScreen: async () => undefined,
+    appVersion: '1.2.3',
+    ...overrides,
+  };
+}

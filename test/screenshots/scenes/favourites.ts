@@ -1,0 +1,26 @@
+import type { Scenes } from '../scene';
+
+export const favouritesScenes: Scenes = {
+  async favourites({ app, capture }) {
+    await app.openTab('favourites');
+    await capture('favourites-empty');
+    await app.openTab('search');
+    await app.starEntries([
+      'der Hund',
+      'gehen',
+      'die Geschwindigkeitsbegrenzung',
+      'das Mädchen',
+      'der Tisch',
+    ]);
+    await app.openTab('favourites');
+    await capture('favourites');
+    await app.getButton(app.t('common.removeFavourite', { word: 'Tisch' })).click();
+    await capture('favourites-undo');
+    await app
+      .getButton(
+        app.t('favourites.quizWithCount', { nouns: app.t('common.nounCount', { count: 3 }) }),
+      )
+      .click();
+    await capture('quiz-setup-too-few');
+  },
+};

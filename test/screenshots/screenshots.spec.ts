@@ -1,0 +1,23 @@
+import { findSupportedLanguage } from '../../src/i18n/languages';
+import { AppPage } from '../e2e/AppPage';
+import { test } from '../e2e/fixtures';
+import { scenes } from './scenes';
+
+/** Longer than the search debounce plus any transition. */
+const SETTLE_DELAY_MS = 500;
+
+for (const [sceneName, playScene] of Object.entries(scenes)) {
+  test(sceneName, async ({ page, speech, locale }, { project }) => {
+    test.slow();
+    const app = new AppPage(page, findSupportedLanguage([locale ?? 'en']));
+    await app.open();
+    await playScene({
+      app,
+      speech,
+      capture: async (name) => {
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+        await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+      },
+    });
+  });
+}
