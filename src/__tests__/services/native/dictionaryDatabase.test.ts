@@ -1,4 +1,4 @@
-import { DICTIONARY_SCHEMA, DICTIONARY_TRAILER } from '@wortfarbe/dictionary';
+import { DICTIONARY_FORMAT, DICTIONARY_SCHEMA, TRAILER_SCHEMA } from '@wortfarbe/dictionary';
 import BetterSqlite from 'better-sqlite3';
 import { copyFileSync, mkdirSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -16,7 +16,8 @@ function bundleDictionary(rootDirectory: string, fileName: string, lemma: string
   const database = new BetterSqlite(assetPath);
   database.exec(DICTIONARY_SCHEMA);
   database.exec(`CREATE TABLE samples AS SELECT '${lemma}' AS lemma`);
-  database.exec(DICTIONARY_TRAILER);
+  database.exec(TRAILER_SCHEMA);
+  database.prepare('INSERT INTO trailer VALUES (?, ?)').run(DICTIONARY_FORMAT, fileName);
   database.close();
   return assetPath;
 }
