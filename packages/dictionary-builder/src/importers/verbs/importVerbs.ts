@@ -1,11 +1,9 @@
 // Lists the attested verbs that the content lacks, for labelling. It never writes to the content.
 import path from 'node:path';
-import { parseArgs } from 'node:util';
-
-import { z } from 'zod';
 
 import { CONTENT_DIRECTORY, readTsvDirectory, writeTsvFile } from '../../content/tsv';
 import { VERB_COLUMN_NAMES, verbRowSchema } from '../../content/verbRows';
+import { parseRequiredOptions } from '../parseRequiredOptions';
 import { readFrequencies } from '../sources/frequencies';
 import { collectVerbCandidates } from './verbCandidates';
 import { createStructureCells } from './verbRecords';
@@ -20,25 +18,16 @@ import {
 } from './verbSources';
 import type { Attestation } from './verbSources';
 
-const pathSchema = z.string('option must name a path');
-const optionsSchema = z.object({
-  dictd: pathSchema,
-  morphy: pathSchema,
-  omw: pathSchema,
-  ding: pathSchema,
-  hunspell: pathSchema,
-  thesaurus: pathSchema,
-  frequencies: pathSchema,
-  output: pathSchema,
-});
-
-const options = optionsSchema.parse(
-  parseArgs({
-    options: Object.fromEntries(
-      Object.keys(optionsSchema.shape).map((name) => [name, { type: 'string' as const }]),
-    ),
-  }).values,
-);
+const options = parseRequiredOptions([
+  'dictd',
+  'morphy',
+  'omw',
+  'ding',
+  'hunspell',
+  'thesaurus',
+  'frequencies',
+  'output',
+]);
 
 const wordListVerbs: Attestation[] = [
   ...Object.keys(readMorphyVerbs(options.morphy)).map((term) => ({

@@ -59,9 +59,9 @@ function getIrregularParts(root: string): PrincipalParts {
 /** An unstressed `prefix` replaces the participle's ge-, unless the root has none to lose. */
 function addInseparablePrefix(prefix: string, parts: PrincipalParts): PrincipalParts {
   const addPrefix = (form: string) => prefix + form;
-  const rootOnset = parts.baseInfinitive.charAt(0);
+  // In gewinnen, gewonnen the ge- belongs to the root; geben, gegeben has both.
   const hasParticiplePrefix = (participle: string) =>
-    participle.startsWith('ge') && (participle.charAt(2) === rootOnset || rootOnset === 'e');
+    participle.startsWith(parts.baseInfinitive.startsWith('ge') ? 'geg' : 'ge');
   return {
     baseInfinitive: addPrefix(parts.baseInfinitive),
     present: parts.present.map(addPrefix),
