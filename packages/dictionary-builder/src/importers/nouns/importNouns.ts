@@ -1,13 +1,11 @@
 // Writes noun candidates for review, most useful first. Lemmas that content/nouns has are skipped.
 import path from 'node:path';
-import { parseArgs } from 'node:util';
-
-import { z } from 'zod';
 
 import { nounRowSchema } from '../../content/nounRows';
 import { CONTENT_DIRECTORY, readTsvDirectory, writeTsvFile } from '../../content/tsv';
 import { listWikdictNouns, readNounSources, type NounSources } from './nounSources';
 import { listPrincipalParts, type SourcedParts } from './principalParts';
+import { readRequiredOptions } from './readRequiredOptions';
 import { estimateZipf, isCommonNoun, scoreUsefulness } from './usefulness';
 
 const CANDIDATE_COLUMNS = [
@@ -24,14 +22,7 @@ const CANDIDATE_COLUMNS = [
   'sense_hint',
 ];
 
-const argumentsSchema = z.object({
-  wiktionary: z.string(),
-  wikdict: z.string(),
-  morphy: z.string(),
-  ding: z.string(),
-  frequencies: z.string(),
-  output: z.string(),
-});
+const OPTION_NAMES = ['wiktionary', 'wikdict', 'morphy', 'ding', 'frequencies', 'output'] as const;
 
 function createCandidate(sources: NounSources, { parts, origin }: SourcedParts) {
   const entries = listWikdictNouns(sources, parts.lemma);
@@ -53,10 +44,7 @@ function createCandidate(sources: NounSources, { parts, origin }: SourcedParts) 
 }
 
 function importNouns(): void {
-  const options = Object.fromEntries(
-    Object.keys(argumentsSchema.shape).map((name) => [name, { type: 'string' as const }]),
-  );
-  const paths = argumentsSchema.parse(parseArgs({ options }).values);
+  const paths = readRequiredOptions(OPTION_NAMES);
   const sources = readNounSources(paths);
   const contentRows = readTsvDirectory(path.join(CONTENT_DIRECTORY, 'nouns'), nounRowSchema);
   const contentLemmas = new Set(contentRows.map(({ row }) => row.lemma));

@@ -1,0 +1,38 @@
+// Fills the empty `head` cells of content/nouns. A cell that has a value is kept.
+import path from 'node:path';
+
+import { NOUN_COLUMN_NAMES, nounRowSchema } from '../../content/nounRows';
+import { CONTENT_DIRECTORY, listTsvFiles, readTsvRecords, writeTsvShards } from '../../content/tsv';
+import { findCompoundHead } from './compoundHeads';
+import { groupByKey } from './nounSources';
+
+const OTHER_MODIFIER_DIRECTORIES = ['verbs', 'adjectives', 'adverbs', 'numbers', 'prepositions'];
+
+function readRecords(directoryName: string) {
+  return listTsvFiles(path.join(CONTENT_DIRECTORY, directoryName))
+    .flatMap(readTsvRecords)
+    .map(({ row }) => row);
+}
+
+function assignCompoundHeads(): void {
+  const rows = readRecords('nouns').map((record) => ({
+    record,
+    noun: nounRowSchema.parse(record).grammar,
+  }));
+  const nouns = rows.map(({ noun }) => noun);
+  const modifiers = [
+    ...nouns.flatMap((noun) => [noun.lemma, ...noun.plurals]),
+    ...OTHER_MODIFIER_DIRECTORIES.flatMap(readRecords).map((record) => record.lemma ?? ''),
+  ];
+  const lexicon = {
+    nounsByLemma: groupByKey(nouns, (noun) => noun.lemma),
+    modifiers: new Set(modifiers.map((word) => word.toLowerCase().replace(/^sich /, ''))),
+  };
+  const records = rows.map(({ record, noun }) => ({
+    ...record,
+    head: record.head || (findCompoundHead(noun, lexicon) ?? ''),
+  }));
+  writeTsvShards(path.join(CONTENT_DIRECTORY, 'nouns'), NOUN_COLUMN_NAMES, records);
+}
+
+assignCompoundHeads();
