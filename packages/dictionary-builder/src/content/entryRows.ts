@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { WordType } from '@wortfarbe/dictionary';
+import { WORD_TYPES, type WordType } from '@wortfarbe/dictionary';
 import type { EntryGrammar, GrammarByWordType } from '@wortfarbe/german-grammar';
 import type { z } from 'zod';
 
@@ -55,7 +55,7 @@ const ENTRY_SOURCES: { [Type in WordType]: EntrySource<Type> } = {
 };
 
 /** Reads the rows of one word type, whose ids must ascend within the type's range. */
-export function readEntries(contentDirectory: string, wordType: WordType): Located<ContentEntry>[] {
+function readEntries(contentDirectory: string, wordType: WordType): Located<ContentEntry>[] {
   const { directory, schema, idRange } = ENTRY_SOURCES[wordType];
   const rows = readTsvDirectory<EntryRow<unknown>>(path.join(contentDirectory, directory), schema);
   return rows.map(({ row, location }, index) => {
@@ -73,4 +73,8 @@ export function readEntries(contentDirectory: string, wordType: WordType): Locat
     }
     return { row: { ...row, wordType } as ContentEntry, location };
   });
+}
+
+export function readAllEntries(contentDirectory: string): Located<ContentEntry>[] {
+  return WORD_TYPES.flatMap((wordType) => readEntries(contentDirectory, wordType));
 }

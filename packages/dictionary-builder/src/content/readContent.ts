@@ -1,11 +1,10 @@
 import path from 'node:path';
 
-import { WORD_TYPES } from '@wortfarbe/dictionary';
 import { z } from 'zod';
 
 import { readArticleRules, type ArticleRule } from '../rules';
 import { textCell } from './commonColumns';
-import { readEntries, type ContentEntry } from './entryRows';
+import { readAllEntries, type ContentEntry } from './entryRows';
 import { cellExampleRowSchema } from './pronounRows';
 import { readTexts, type TextRow } from './textRows';
 import {
@@ -36,7 +35,7 @@ export function readContent(directory: string): Content {
   const readRows = <Row>(subdirectory: string, schema: z.ZodType<Row>) =>
     readTsvDirectory(path.join(directory, subdirectory), schema);
   return {
-    entries: WORD_TYPES.flatMap((wordType) => readEntries(directory, wordType)),
+    entries: readAllEntries(directory),
     coreTranslations: readRows('translations/core', coreTranslationRowSchema),
     importedTranslations: readRows('translations/imported', importedTranslationRowSchema),
     examples: readRows('examples', exampleRowSchema),
