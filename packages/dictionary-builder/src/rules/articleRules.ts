@@ -30,6 +30,8 @@ const articleRuleSchema = z.object({
   /** The lemmas that the rule is limited to. An article selects a homonym: `die Kiefer`. */
   members: createListCell(textCell),
   features: createListCell(createEnumCell(NOUN_FEATURES)),
+  /** The endings that the rule's title names. */
+  endings: createListCell(textCell),
 });
 
 export type ArticleRule = z.infer<typeof articleRuleSchema>;

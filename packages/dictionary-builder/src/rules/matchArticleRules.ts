@@ -6,6 +6,8 @@ import { hasFeature, type RuleNoun } from './nounFeatures';
 export interface RuleMatch {
   slug: string;
   isException: boolean;
+  /** The end of the lemma that triggers the rule: a suffix, or a compound's last noun. */
+  ending: string | null;
 }
 
 export interface NounRuleMatches {
@@ -43,6 +45,12 @@ function appliesToNoun(rule: ArticleRule, noun: RuleNoun): boolean {
   );
 }
 
+function findEnding(rule: ArticleRule, { grammar: { lemma }, compoundHead }: RuleNoun) {
+  return rule.gender === null && compoundHead !== null
+    ? lemma.slice(-compoundHead.length)
+    : (rule.endings.find((ending) => lemma.endsWith(ending)) ?? null);
+}
+
 function collectGendersByLemma(nouns: RuleNoun[]): Map<string, Gender[]> {
   const gendersByLemma = new Map<string, Gender[]>();
   for (const { lemma, genders } of nouns.map((noun) => noun.grammar)) {
@@ -64,9 +72,10 @@ export function matchArticleRules(
     const headGenders = gendersByLemma.get(noun.compoundHead ?? '') ?? genders;
     const matches = rules
       .filter((rule) => appliesToNoun(rule, noun))
-      .map(({ slug, gender }) => {
-        const expectedGenders = gender === null ? headGenders : [gender];
-        return { slug, isException: !genders.some((value) => expectedGenders.includes(value)) };
+      .map((rule) => {
+        const expectedGenders = rule.gender === null ? headGenders : [rule.gender];
+        const isException = !genders.some((gender) => expectedGenders.includes(gender));
+        return { slug: rule.slug, isException, ending: findEnding(rule, noun) };
       });
     const [primary] = matches;
     if (primary) matchesById.set(noun.id, { primary, matches });
