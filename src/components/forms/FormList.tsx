@@ -8,8 +8,11 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { FormVariants } from './FormVariants';
 import { PlayableCell } from './PlayableCell';
-import { estimateLabelWidth, useTableViewport } from './tableMetrics';
+import { estimateFormsWidth, estimateLabelWidth, useTableViewport } from './tableMetrics';
 import type { CellSelection, FormCell, TableHeading } from './types';
+
+/** A row's padding, gaps and speaker icon. */
+const ROW_FIXED_WIDTH = 3 * spacing.md + spacing.xs + sizes.iconSmall;
 
 export interface FormListRow extends TableHeading {
   cell: FormCell;
@@ -21,13 +24,19 @@ interface FormListProps {
   hasGermanLabels?: boolean;
 }
 
-/** A one-column table of playable forms. A form that is too long moves below its label. */
+/** A one-column table of playable forms. If a form is too long, all move below their labels. */
 export function FormList({ rows, selection, hasGermanLabels }: FormListProps): ReactElement {
   const styles = useStyles();
   const { hasVoice, speak } = useSpeech();
-  const { fontScale } = useTableViewport();
+  const { width, fontScale } = useTableViewport();
   const labelWidth =
     Math.max(...rows.map((row) => estimateLabelWidth(row.label, fontScale))) + spacing.sm;
+  const formsWidth = estimateFormsWidth(
+    rows.flatMap(({ cell }) => cell.variants),
+    fontSizes.large,
+    fontScale,
+  );
+  const isStacked = labelWidth + formsWidth + ROW_FIXED_WIDTH > width;
   return (
     <DirectionView direction="ltr">
       <RowGroup>
@@ -40,7 +49,7 @@ export function FormList({ rows, selection, hasGermanLabels }: FormListProps): R
             speak={speak}
             style={styles.row}
           >
-            <View style={styles.texts}>
+            <View style={isStacked ? styles.stackedTexts : styles.texts}>
               <View style={[styles.label, { minWidth: labelWidth }]}>
                 <Text
                   size="caption"
@@ -80,14 +89,9 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-  },
+  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedTexts: { flex: 1 },
   label: { alignItems: 'flex-start' },
-  forms: { flexShrink: 1, maxWidth: '100%' },
+  forms: { flexShrink: 1 },
   disabled: { opacity: opacities.disabled },
 }));

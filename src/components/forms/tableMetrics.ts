@@ -1,11 +1,18 @@
-import { joinSegments } from '@wortfarbe/german-grammar';
+import type { MarkedForm } from '@wortfarbe/german-grammar';
 import { useWindowDimensions } from 'react-native';
 import { fontSizes, getSizeStyle, sizes, spacing } from '../../theme';
 import type { TableHeading, TableRow } from './types';
 
-/** Mean letter advances in em, with a margin: Literata in a cell, and Inter in a heading. */
-const FORM_LETTER_WIDTH = 0.55;
-const LABEL_LETTER_WIDTH = 0.54;
+/** Approximate advances of Literata and Inter in em. The first matching pattern applies. */
+const LETTER_WIDTHS: [pattern: RegExp, width: number][] = [
+  [/[ .ijl]/, 0.3],
+  [/[ft/I]/, 0.39],
+  [/[crsz]/, 0.49],
+  [/[mwMW\u3000-\u9fff]/, 0.96],
+  [/[A-ZÄÖÜ]/, 0.72],
+  [/[hnuü]/, 0.64],
+];
+const DEFAULT_LETTER_WIDTH = 0.58;
 const FORM_FONT_SIZES = [17, 16, 15, 14];
 const MAX_FONT_SCALE = 2;
 
@@ -31,8 +38,28 @@ export function useTableViewport(): TableViewport {
   };
 }
 
+function estimateWidthEm(text: string): number {
+  return [...text].reduce(
+    (sum, letter) =>
+      sum + (LETTER_WIDTHS.find(([pattern]) => pattern.test(letter))?.[1] ?? DEFAULT_LETTER_WIDTH),
+    0,
+  );
+}
+
 export function estimateLabelWidth(label: string, fontScale: number): number {
-  return label.length * LABEL_LETTER_WIDTH * fontSizes.caption * fontScale;
+  return estimateWidthEm(label) * fontSizes.caption * fontScale;
+}
+
+/** The width of the widest of `forms` as a cell shows it, without its subject. */
+export function estimateFormsWidth(
+  forms: MarkedForm[],
+  fontSize: number,
+  fontScale: number,
+): number {
+  const widths = forms.map((form) =>
+    form.reduce((sum, { role, text }) => sum + (role === 'subject' ? 0 : estimateWidthEm(text)), 0),
+  );
+  return Math.max(0, ...widths) * fontSize * fontScale;
 }
 
 function estimateTableWidth(
@@ -43,9 +70,8 @@ function estimateTableWidth(
   const labelWidth = Math.max(...rows.map((row) => estimateLabelWidth(row.label, fontScale)));
   const columnWidths = columns.map((column, columnIndex) => {
     const forms = rows.flatMap((row) => row.cells[columnIndex]?.variants ?? []);
-    const letterCount = Math.max(0, ...forms.map((form) => joinSegments(form).length));
     const textWidth = Math.max(
-      letterCount * FORM_LETTER_WIDTH * fontSize * fontScale,
+      estimateFormsWidth(forms, fontSize, fontScale),
       estimateLabelWidth(column.label, fontScale),
     );
     return Math.max(sizes.touchTarget, textWidth + 2 * CELL_PADDING);

@@ -12,6 +12,8 @@ import { fontSizes, sizes, spacing } from '../../theme';
 import { formatSpokenHeadword } from '../../utils/articles';
 import { describeEntry } from './describeEntry';
 
+/** Inter draws it through tall letters, and a transcription reads the same without it. */
+const TIE_BAR = '\u0361';
 const SCREEN_PADDING = 2 * spacing.lg;
 
 export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms }): ReactElement {
@@ -52,7 +54,7 @@ export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms
                 color="textMuted"
                 style={styles.ipa}
               >
-                [{entry.ipa}]
+                [{entry.ipa.replaceAll(TIE_BAR, '')}]
               </GermanText>
             )}
           </View>
@@ -67,7 +69,7 @@ export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xs },
   tags: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,6 +11,8 @@ import {
 } from '@wortfarbe/german-grammar';
 import type { TFunction } from 'i18next';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type Trait = string | false;
 
 function listNounTraits(noun: NounParts, forms: MarkedForms, t: TFunction): Trait[] {
@@ -20,7 +22,9 @@ function listNounTraits(noun: NounParts, forms: MarkedForms, t: TFunction): Trai
   const plural = forms['nominative.plural']?.[0];
   return [
     noun.genders.map((gender) => t(`grammar.columns.${COLUMN_BY_GENDER[gender]}`)).join(' / '),
-    plural ? t('entry.noun.plural', { form: joinSegments(plural) }) : t('entry.noun.noPlural'),
+    plural
+      ? t('entry.noun.plural', { form: joinSegments(plural).replace(' ', NO_BREAK_SPACE) })
+      : t('entry.noun.noPlural'),
   ];
 }
 

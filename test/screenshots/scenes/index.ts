@@ -1,4 +1,5 @@
 import type { Scenes } from '../scene';
+import { entryScenes } from './entry';
 import { favouritesScenes } from './favourites';
 import { quizScenes } from './quiz';
 import { searchScenes } from './search';
@@ -6,6 +7,7 @@ import { settingsScenes } from './settings';
 
 export const scenes: Scenes = {
   ...searchScenes,
+  ...entryScenes,
   ...favouritesScenes,
   ...quizScenes,
   ...settingsScenes,
