@@ -1,0 +1,3 @@
+import { runInForeground, spawnPython } from './python';
+
+runInForeground(() => spawnPython(process.argv.slice(2)));

@@ -1,0 +1,3 @@
+import { runInForeground, spawnDevServer } from './python';
+
+runInForeground(spawnDevServer);
