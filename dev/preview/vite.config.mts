@@ -52,6 +52,8 @@ export default defineConfig(({ mode }) => ({
       '/api': {
         target: serverUrl,
         ws: true,
+        // The server builds export links from the Host header.
+        changeOrigin: true,
         rewrite: (requestPath) => requestPath.replace(/^\/api/, ''),
       },
     },

@@ -16,7 +16,8 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof CONTENT_COLORS;
-  icon?: IconName;
+  /** An icon name, or a drawing. */
+  icon?: IconName | ReactElement;
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -36,6 +37,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = CONTENT_COLORS[variant];
+  const iconElement = typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon;
   return (
     <Touchable
       label={label}
@@ -44,11 +46,7 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >
-      {isBusy ? (
-        <ActivityIndicator color={colors[color]} />
-      ) : (
-        icon && <Icon name={icon} color={color} />
-      )}
+      {isBusy ? <ActivityIndicator color={colors[color]} /> : iconElement}
       <Text
         size={isCompact ? 'body' : 'large'}
         weight="bold"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { createStyles, radii, sizes, spacing } from '../theme';
@@ -10,6 +10,10 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirm: ButtonProps;
+  /** Shown between the message and the buttons. */
+  details?: ReactNode;
+  /** A second choice besides cancelling. */
+  alternative?: ButtonProps;
   cancelLabel?: string;
   onCancel: () => void;
 }
@@ -19,6 +23,8 @@ export function ConfirmDialog({
   title,
   message,
   confirm,
+  details,
+  alternative,
   cancelLabel,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
@@ -38,7 +44,9 @@ export function ConfirmDialog({
         <Text color="textMuted" style={styles.message}>
           {message}
         </Text>
+        {details}
         <Button {...confirm} />
+        {alternative && <Button variant="secondary" {...alternative} />}
         <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
       </ScrollView>
     </Overlay>

@@ -1,3 +1,4 @@
+import { buildUpdatedAtSql } from './serverClock';
 import type { UserScope } from './userScope';
 
 export interface Favourite {
@@ -45,7 +46,7 @@ export function setFavourite(
   return database.executeBatch([
     {
       sql: `INSERT OR REPLACE INTO favourites (owner_id, entry_id, added_at, is_deleted, updated_at, is_synced)
-            SELECT ?, ?, ?, ?, max(CAST(? AS INTEGER), coalesce(max(updated_at) + 1, 0)), 0
+            SELECT ?, ?, ?, ?, ${buildUpdatedAtSql('max(updated_at)')}, 0
             FROM favourites WHERE owner_id = ? AND entry_id = ?`,
       parameters: [ownerId, entryId, addedAt ?? nowMs, isStarred ? 0 : 1, nowMs, ownerId, entryId],
     },

@@ -13,6 +13,7 @@ import { useDatabases } from '../database/DatabasesContext';
 import { refreshNounProgress } from '../database/refreshNounProgress';
 import type { UserScope } from '../database/userScope';
 import { useAppSelector } from '../store/hooks';
+import { useAccountServices } from '../sync/AccountContext';
 import { useDisplayLanguages } from './useSettings';
 import { useShowSaveError } from './useShowSaveError';
 
@@ -69,11 +70,14 @@ export function useUserMutation<Variables = void, Result = void>(
 ): UseMutationResult<Result, Error, Variables> {
   const context = useUserDataContext();
   const refreshUserData = useRefreshUserData();
+  const { accountManager } = useAccountServices();
   const showSaveError = useShowSaveError();
   return useMutation({
     mutationKey: USER_DATA_KEY,
-    scope: { id: USER_DATA_KEY[0] },
-    mutationFn: (variables: Variables) => write({ ...context, nowMs: Date.now() }, variables),
+    mutationFn: (variables: Variables) =>
+      accountManager.runAsOwner((scope) =>
+        write({ ...context, scope, nowMs: Date.now() }, variables),
+      ),
     onSuccess: () => void refreshUserData(),
     onError: showSaveError,
   });

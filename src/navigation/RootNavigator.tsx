@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { useDirection } from '../components/DirectionView';
 import { QuizScreen } from '../screens/Quiz/QuizScreen';
 import { ResultsScreen } from '../screens/Results/ResultsScreen';
+import { EmailAddressScreen } from '../screens/SignIn/EmailAddressScreen';
+import { EmailCodeScreen } from '../screens/SignIn/EmailCodeScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useTheme } from '../theme';
 import { sharedScreens, Stack, stackOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -24,6 +27,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Quiz" component={QuizScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Results" component={ResultsScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="EmailAddress" component={EmailAddressScreen} />
+        <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
         {sharedScreens}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AboutScreen } from '../screens/About/AboutScreen';
+import { AccountScreen } from '../screens/Account/AccountScreen';
 import { ArticleRuleScreen } from '../screens/ArticleRule/ArticleRuleScreen';
 import { ArticleRulesScreen } from '../screens/ArticleRules/ArticleRulesScreen';
 import { CategoryScreen } from '../screens/Category/CategoryScreen';
@@ -21,6 +22,7 @@ export const sharedScreens = (
     <Stack.Screen name="ArticleRules" component={ArticleRulesScreen} />
     <Stack.Screen name="ArticleRule" component={ArticleRuleScreen} />
     <Stack.Screen name="Stats" component={StatsScreen} />
+    <Stack.Screen name="Account" component={AccountScreen} />
     <Stack.Screen name="About" component={AboutScreen} />
   </Stack.Group>
 );

@@ -28,6 +28,8 @@ export type StackParamList = {
   Stats: undefined;
   About: undefined;
   SignIn: undefined;
+  EmailAddress: undefined;
+  EmailCode: { email: string };
   Account: undefined;
 };
 

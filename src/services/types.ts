@@ -1,3 +1,9 @@
+import type {
+  AppleCredential,
+  GoogleCredential,
+  ServerConnection,
+  Session,
+} from '@wortfarbe/api-client';
 import type { Database } from '@wortfarbe/dictionary';
 
 export interface Speaker {
@@ -24,6 +30,24 @@ export interface Haptics {
   trigger(feedback: HapticFeedback): void;
 }
 
+export interface TokenStorage {
+  /** Resolves to null if nothing is stored. Rejects if the storage cannot be read now. */
+  load(): Promise<Session | null>;
+  save(session: Session): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscriber. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+/** Each function resolves to null if the user cancels, and is absent if it is not configured. */
+export interface IdentityProvider {
+  requestGoogleCredential?: () => Promise<GoogleCredential | null>;
+  requestAppleCredential?: () => Promise<AppleCredential | null>;
+}
+
 /** Everything that touches the device. Each entry point passes its own implementations to App. */
 export interface Services {
   /** Called again on retry. Rejects if no valid dictionary can be opened. */
@@ -33,6 +57,13 @@ export interface Services {
   speaker: Speaker;
   layoutDirection: LayoutDirection;
   haptics: Haptics;
+  /** `baseUrl` is empty in a build without a server, which offers no sign-in. */
+  server: ServerConnection;
+  tokenStorage: TokenStorage;
+  networkMonitor: NetworkMonitor;
+  identityProvider: IdentityProvider;
+  /** Opens `url` in the browser. */
+  openUrl(url: string): Promise<void>;
   /** BCP 47 tags, most preferred first. */
   getDeviceLanguageTags(): string[];
   isScreenReaderEnabled(): Promise<boolean>;

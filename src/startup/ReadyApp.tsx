@@ -7,6 +7,8 @@ import { DatabasesContext } from '../database/DatabasesContext';
 import { useSetting } from '../hooks/useSettings';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { FailureScreen } from '../screens/Failure/FailureScreen';
+import { AccountContext } from '../sync/AccountContext';
+import { useSyncTriggers } from '../sync/useSyncTriggers';
 import { Appearance } from './Appearance';
 import { createQueryClient } from './createQueryClient';
 import type { StartedApp } from './startApp';
@@ -14,6 +16,7 @@ import { useAppLifecycle } from './useAppLifecycle';
 
 function AppContent(): ReactElement {
   useAppLifecycle();
+  useSyncTriggers();
   return (
     <Appearance interfaceLanguage={useSetting('interfaceLanguage')} theme={useSetting('theme')}>
       <ErrorBoundary
@@ -29,14 +32,16 @@ function AppContent(): ReactElement {
   );
 }
 
-export function ReadyApp({ databases, store }: StartedApp): ReactElement {
+export function ReadyApp({ databases, store, accountServices }: StartedApp): ReactElement {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <Provider store={store}>
       <DatabasesContext value={databases}>
         <QueryClientProvider client={queryClient}>
-          <AppContent />
+          <AccountContext value={accountServices}>
+            <AppContent />
+          </AccountContext>
         </QueryClientProvider>
       </DatabasesContext>
     </Provider>

@@ -1,15 +1,19 @@
 import type { Database } from '@wortfarbe/dictionary';
+import { loadAccount } from '../database/account';
 import type { Databases } from '../database/DatabasesContext';
 import { migrateUserDatabase } from '../database/migrateUserDatabase';
 import { loadSettings } from '../database/settings';
 import { findSupportedLanguage } from '../i18n/languages';
 import type { Services } from '../services/types';
 import { createStore, type AppStore } from '../store/createStore';
+import type { AccountServices } from '../sync/AccountContext';
+import { createAccountServices } from '../sync/createAccountServices';
 
 export interface StartedApp {
   status: 'ready';
   databases: Databases;
   store: AppStore;
+  accountServices: AccountServices;
 }
 
 export interface StartupFailure {
@@ -28,7 +32,8 @@ async function openUserData(
       userDatabase,
       findSupportedLanguage(services.getDeviceLanguageTags()),
     );
-    return { userDatabase, store: createStore({ settings }) };
+    const account = await loadAccount(userDatabase);
+    return { userDatabase, store: createStore({ settings, account }) };
   } catch (error) {
     await userDatabase.close();
     throw error;
@@ -50,5 +55,10 @@ export async function startApp(services: Services): Promise<StartedApp | Startup
     await Promise.allSettled([userDatabase.close()]);
     return { status: 'dictionaryError', store };
   }
-  return { status: 'ready', databases: { userDatabase, dictionary: dictionary.value }, store };
+  return {
+    status: 'ready',
+    databases: { userDatabase, dictionary: dictionary.value },
+    store,
+    accountServices: createAccountServices(services, userDatabase, store),
+  };
 }

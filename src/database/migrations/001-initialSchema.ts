@@ -68,6 +68,11 @@ export const initialSchema = [
     PRIMARY KEY (owner_id, session_id, position)
   ) WITHOUT ROWID`,
   `CREATE INDEX quiz_answers_by_noun ON quiz_answers (owner_id, entry_id, answered_at, is_correct)`,
+  `CREATE TABLE sync_states (
+    owner_id TEXT PRIMARY KEY,
+    cursor INTEGER NOT NULL,
+    last_sync_at INTEGER NOT NULL
+  ) WITHOUT ROWID`,
 
   // The remaining tables are derived from quiz_answers and are never synced.
   `CREATE TABLE noun_progress (

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
 import { THEME_PREFERENCES } from '../../theme';
+import { AccountRow } from './AccountRow';
 import { LanguageSection } from './LanguageSection';
 import { ResetStatisticsRow } from './ResetStatisticsRow';
 import { VoiceSection } from './VoiceSection';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   return (
     <Screen header={<TitleHeader title={t('common.tabs.settings')} />}>
       <ScrollContent>
+        <AccountRow />
         <LanguageSection />
         <Section title={t('settings.theme')}>
           <SegmentedControl

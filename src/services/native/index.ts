@@ -1,11 +1,16 @@
-import { AccessibilityInfo } from 'react-native';
+import { createNetworkConnection } from '@wortfarbe/api-client';
+import { AccessibilityInfo, Linking } from 'react-native';
 import type { Services } from '../types';
+import { buildSettings } from './buildSettings';
 import { openDictionary } from './dictionaryDatabase';
 import { haptics } from './haptics';
+import { createIdentityProvider } from './identityProvider';
 import { layoutDirection } from './layoutDirection';
 import { getDeviceLanguageTags } from './locales';
+import { networkMonitor } from './networkMonitor';
 import { createSpeaker } from './speaker';
 import { hideSplashScreen } from './splashScreen';
+import { tokenStorage } from './tokenStorage';
 import { openUserDatabase } from './userDatabase';
 
 interface NativeServiceOptions {
@@ -20,6 +25,11 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     speaker: createSpeaker(),
     layoutDirection,
     haptics,
+    server: createNetworkConnection(buildSettings.apiBaseUrl ?? ''),
+    tokenStorage,
+    networkMonitor,
+    identityProvider: createIdentityProvider(buildSettings),
+    openUrl: (url) => Linking.openURL(url),
     getDeviceLanguageTags,
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     hideSplashScreen,
