@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsAboveTabBar } from '../navigation/useIsAboveTabBar';
 import { createStyles, sizes, spacing } from '../theme';
+
+export const SCROLL_EVENT_INTERVAL_MS = 100;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -30,11 +32,14 @@ export function Screen({ header, footer, children }: PropsWithChildren<ScreenPro
 /** The padded, scrolling body of a Screen. */
 export function ScrollContent({
   ref,
+  onScroll,
   children,
-}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
+}: PropsWithChildren<{ ref?: Ref<ScrollView> } & Pick<ScrollViewProps, 'onScroll'>>): ReactElement {
   return (
     <ScrollView
       ref={ref}
+      onScroll={onScroll}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyles.scroll}

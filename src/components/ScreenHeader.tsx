@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
@@ -31,7 +31,11 @@ export function TitleHeader({ title, action }: HeaderProps): ReactElement {
 }
 
 /** The header of a pushed screen. */
-export function BackHeader({ title, action }: HeaderProps): ReactElement {
+export function BackHeader({
+  title,
+  action,
+  children,
+}: PropsWithChildren<HeaderProps>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -47,6 +51,7 @@ export function BackHeader({ title, action }: HeaderProps): ReactElement {
             {title}
           </Text>
         )}
+        {children}
       </View>
       {action}
     </View>

@@ -2,8 +2,7 @@ import { useState, type PropsWithChildren, type ReactElement, type Ref } from 'r
 import { ScrollView, View } from 'react-native';
 import { createStyles, sizes, spacing } from '../../theme';
 import { Icon } from '../Icon';
-
-const SCROLL_EVENT_INTERVAL_MS = 100;
+import { SCROLL_EVENT_INTERVAL_MS } from '../Screen';
 
 interface SidewaysScrollProps {
   ref?: Ref<ScrollView>;

@@ -15,15 +15,16 @@ interface EntryContentProps {
   entry: Entry;
   /** The form that was searched for. It is selected and scrolled into view. */
   initialFormKey: string | undefined;
+  onScroll: (offset: number) => void;
 }
 
-export function EntryContent({ entry, initialFormKey }: EntryContentProps): ReactElement {
+export function EntryContent({ entry, initialFormKey, onScroll }: EntryContentProps): ReactElement {
   const { t } = useTranslation();
   const forms = useMemo(() => markEntryForms(entry), [entry]);
   const [selectedId, onSelect] = useState(initialFormKey);
   useRecordLookup(entry.id);
   return (
-    <RevealingScroll formKey={initialFormKey}>
+    <RevealingScroll formKey={initialFormKey} onScroll={onScroll}>
       <EntryHeader entry={entry} forms={forms} />
       <TranslationsCard translations={entry.translations} />
       <EntryBody entry={entry} forms={forms} selection={{ selectedId, onSelect }} />

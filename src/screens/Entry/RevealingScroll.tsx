@@ -11,11 +11,17 @@ interface Reveal {
 
 const [RevealContext, useReveal] = createRequiredContext<Reveal>('RevealContext');
 
+interface RevealingScrollProps {
+  formKey: string | undefined;
+  onScroll: (offset: number) => void;
+}
+
 /** A screen body that scrolls once, on opening, to the RevealTarget that holds `formKey`. */
 export function RevealingScroll({
   formKey,
+  onScroll,
   children,
-}: PropsWithChildren<{ formKey: string | undefined }>): ReactElement {
+}: PropsWithChildren<RevealingScrollProps>): ReactElement {
   const viewportRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
@@ -42,7 +48,12 @@ export function RevealingScroll({
   return (
     <View ref={viewportRef} collapsable={false} style={styles.viewport}>
       <RevealContext value={{ formKey, scrollToView }}>
-        <ScrollContent ref={scrollRef}>{children}</ScrollContent>
+        <ScrollContent
+          ref={scrollRef}
+          onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
+        >
+          {children}
+        </ScrollContent>
       </RevealContext>
     </View>
   );
