@@ -3,7 +3,7 @@ import { openBuiltDictionary, openNodeDatabase } from '@wortfarbe/dictionary-bui
 import { migrateUserDatabase } from '../src/database/migrateUserDatabase';
 import { GUEST_OWNER_ID, type UserScope } from '../src/database/userScope';
 
-let dictionary: Promise<Database> | undefined;
+let dictionary: Database | undefined;
 
 /** Ignores `close`, so that the data outlives an app restart within a test. */
 export function keepOpen(database: Database): Database {
@@ -15,8 +15,8 @@ export function keepOpen(database: Database): Database {
 }
 
 /** The real dictionary, opened once for each test file. */
-export function getDictionary(): Promise<Database> {
-  dictionary ??= openBuiltDictionary().then(keepOpen);
+export async function getDictionary(): Promise<Database> {
+  dictionary ??= keepOpen(openBuiltDictionary());
   return dictionary;
 }
 

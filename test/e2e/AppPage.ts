@@ -7,7 +7,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 
 type TabName = 'search' | 'favourites' | 'quiz' | 'settings';
 
-let dictionary: Promise<Database> | undefined;
+let dictionary: Database | undefined;
 
 /** Drives the preview as a learner would, in the interface language `language`. */
 export class AppPage {
@@ -32,8 +32,8 @@ export class AppPage {
 
   /** Matches a row by the start of its label: `der Apfel`, `gehen`, `App language`. */
   getRow(labelStart: string): Locator {
-    const quotedLabel = JSON.stringify(`${labelStart}, `);
-    return this.page.locator(`[aria-label^=${quotedLabel}]`).filter({ visible: true }).first();
+    const escapedStart = labelStart.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
+    return this.getButton(new RegExp(`^${escapedStart}, `)).first();
   }
 
   async openTab(tabName: TabName): Promise<void> {
@@ -94,7 +94,7 @@ export class AppPage {
     const cardText = await heading.locator('..').innerText();
     dictionary ??= openBuiltDictionary();
     const translationLanguage = this.language === 'de' ? 'en' : this.language;
-    const { results } = await searchEntries(await dictionary, {
+    const { results } = await searchEntries(dictionary, {
       query: lemma,
       language: 'de',
       translationLanguage,

@@ -17,6 +17,7 @@ export function CategorySheet({ onClose }: { onClose: () => void }): ReactElemen
   const [query, setQuery] = useState('');
   const options = categories
     .filter(({ name }) => foldText(name.text).includes(foldText(query)))
+    .sort((first, second) => first.name.text.localeCompare(second.name.text, first.name.language))
     .map(({ slug, name, icon, askableNounCount }) => ({
       id: slug,
       label: name.text,

@@ -17,15 +17,17 @@ export function CompoundCard({ compound }: { compound: CompoundSplit }): ReactEl
   return (
     <Section title={t('search.compoundTitle')}>
       <RowGroup>
-        <View style={styles.header}>
-          <HeadwordText headword={{ ...compound.head, lemma: compound.word }} size={size} />
-          <RichText
-            text={t('search.compoundInferred', { head: formatHeadword(compound.head) })}
-            hasArticleColors={!compound.head.isPluralOnly}
-            size="caption"
-            color="textMuted"
-          />
-        </View>
+        {[compound.head, ...compound.headHomonyms].map((head) => (
+          <View key={head.id} style={styles.header}>
+            <HeadwordText headword={{ ...head, lemma: compound.word }} size={size} />
+            <RichText
+              text={`${t('search.compoundInferred', { head: formatHeadword(head) })} (${head.translation.text})`}
+              hasArticleColors={!head.isPluralOnly}
+              size="caption"
+              color="textMuted"
+            />
+          </View>
+        ))}
         {compound.parts.map(({ entry, linkingElement }, index) => (
           <EntryRow
             key={index}

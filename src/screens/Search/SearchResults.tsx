@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { spacing } from '../../theme';
 import { NoDirectResults, type ClearActions } from './NoDirectResults';
+import { OtherLanguageSections } from './ResultSections';
 import { SearchResultRow } from './SearchResultRow';
 import type { Search } from './useSearch';
 
@@ -28,6 +31,14 @@ export function SearchResults({
       ref={listRef}
       items={search.results}
       renderRow={(result) => <SearchResultRow result={result} />}
+      ListHeaderComponent={
+        search.otherLanguageSections.length > 0 ? (
+          <View style={styles.header}>
+            <OtherLanguageSections sections={search.otherLanguageSections} />
+            <Section title={t('search.foundIn', { language: LANGUAGE_NAMES.en })} />
+          </View>
+        ) : null
+      }
       ListFooterComponent={
         <View style={styles.footer}>
           {search.results.length === MAX_RESULT_COUNT && (
@@ -55,5 +66,6 @@ export function SearchResults({
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.md },
   footer: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.lg },
 });
