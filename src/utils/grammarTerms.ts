@@ -31,8 +31,8 @@ export const MOOD_NAMES = {
 } as const;
 
 export const CASE_QUESTIONS: Record<GrammaticalCase, string> = {
-  nominative: 'Wer? Was?',
-  accusative: 'Wen? Was?',
+  nominative: 'Wer?',
+  accusative: 'Wen?',
   dative: 'Wem?',
   genitive: 'Wessen?',
 };

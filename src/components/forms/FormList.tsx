@@ -31,12 +31,11 @@ export function FormList({ rows, selection, hasGermanLabels }: FormListProps): R
   const { width, fontScale } = useTableViewport();
   const labelWidth =
     Math.max(...rows.map((row) => estimateLabelWidth(row.label, fontScale))) + spacing.sm;
-  const formsWidth = estimateFormsWidth(
-    rows.flatMap(({ cell }) => cell.variants),
-    fontSizes.large,
-    fontScale,
-  );
-  const isStacked = labelWidth + formsWidth + ROW_FIXED_WIDTH > width;
+  const forms = rows.flatMap(({ cell }) => cell.variants);
+  const fitsBeside = (reservedWidth: number, size: number) =>
+    reservedWidth + ROW_FIXED_WIDTH + estimateFormsWidth(forms, size, fontScale) <= width;
+  const isStacked = !fitsBeside(labelWidth, fontSizes.large);
+  const fontSize = fitsBeside(0, fontSizes.large) ? fontSizes.large : fontSizes.body;
   return (
     <DirectionView direction="ltr">
       <RowGroup>
@@ -61,7 +60,7 @@ export function FormList({ rows, selection, hasGermanLabels }: FormListProps): R
                 </Text>
               </View>
               <View style={styles.forms}>
-                <FormVariants variants={cell.variants} fontSize={fontSizes.large} />
+                <FormVariants variants={cell.variants} fontSize={fontSize} />
               </View>
             </View>
             {cell.variants.length > 0 && (

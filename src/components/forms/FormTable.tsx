@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useSpeech } from '../../hooks/useSpeech';
-import { createStyles, fontSizes, sizes, spacing } from '../../theme';
+import { createStyles, sizes, spacing } from '../../theme';
 import { Card } from '../Card';
 import { DirectionView } from '../DirectionView';
 import { Text } from '../Text';
@@ -10,10 +10,10 @@ import { FormVariants } from './FormVariants';
 import { PlayableCell } from './PlayableCell';
 import { SidewaysScroll } from './SidewaysScroll';
 import {
-  CELL_PADDING,
-  findFittingFontSize,
+  findFittingDensity,
   getRowHeight,
   ROW_LABEL_PADDING,
+  SCROLLING_DENSITY,
   useTableViewport,
   type TableContent,
 } from './tableMetrics';
@@ -33,11 +33,16 @@ export function FormTable({ columns, rows, selection, endingColor }: FormTablePr
   const [initialColumnIndex] = useState(() =>
     Math.max(...rows.map((row) => row.cells.findIndex((cell) => cell.id === selection.selectedId))),
   );
-  const fontSize = findFittingFontSize({ columns, rows }, viewport) ?? fontSizes.body;
+  const { fontSize, cellPadding } =
+    findFittingDensity({ columns, rows }, viewport) ?? SCROLLING_DENSITY;
   const headerHeight = sizes.chip * viewport.fontScale;
   const rowStyles = rows.map((row) => [
     styles.cell,
-    { height: getRowHeight(row, fontSize, viewport.fontScale) },
+    {
+      paddingStart: cellPadding,
+      paddingEnd: cellPadding,
+      height: getRowHeight(row, fontSize, viewport.fontScale),
+    },
   ]);
 
   function scrollToColumn(event: LayoutChangeEvent): void {
@@ -63,7 +68,13 @@ export function FormTable({ columns, rows, selection, endingColor }: FormTablePr
               style={styles.column}
               onLayout={columnIndex === initialColumnIndex ? scrollToColumn : undefined}
             >
-              <View aria-hidden style={[styles.columnLabel, { height: headerHeight }]}>
+              <View
+                aria-hidden
+                style={[
+                  styles.columnLabel,
+                  { paddingStart: cellPadding, paddingEnd: cellPadding, height: headerHeight },
+                ]}
+              >
                 <Text size="caption" weight="medium" color={column.color ?? 'textMuted'}>
                   {column.label}
                 </Text>
@@ -101,7 +112,6 @@ const useStyles = createStyles((colors) => {
   const cell = {
     alignItems: 'flex-start',
     justifyContent: 'center',
-    paddingHorizontal: CELL_PADDING,
   } as const;
   return {
     table: { flexDirection: 'row' },

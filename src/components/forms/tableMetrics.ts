@@ -13,10 +13,23 @@ const LETTER_WIDTHS: [pattern: RegExp, width: number][] = [
   [/[hnuü]/, 0.64],
 ];
 const DEFAULT_LETTER_WIDTH = 0.58;
-const FORM_FONT_SIZES = [17, 16, 15, 14];
 const MAX_FONT_SCALE = 2;
 
-export const CELL_PADDING = spacing.xs + spacing.xs / 2;
+export interface Density {
+  fontSize: number;
+  cellPadding: number;
+}
+
+/** From the roomiest to the tightest. */
+const DENSITIES: Density[] = [
+  { fontSize: 17, cellPadding: 8 },
+  { fontSize: 16, cellPadding: 6 },
+  { fontSize: 15, cellPadding: 6 },
+  { fontSize: 14, cellPadding: 6 },
+  { fontSize: 14, cellPadding: 4 },
+];
+export const SCROLLING_DENSITY: Density = { fontSize: 15, cellPadding: 8 };
+
 export const ROW_LABEL_PADDING = spacing.md;
 
 export interface TableContent {
@@ -64,7 +77,7 @@ export function estimateFormsWidth(
 
 function estimateTableWidth(
   { columns, rows }: TableContent,
-  fontSize: number,
+  { fontSize, cellPadding }: Density,
   fontScale: number,
 ): number {
   const labelWidth = Math.max(...rows.map((row) => estimateLabelWidth(row.label, fontScale)));
@@ -74,22 +87,20 @@ function estimateTableWidth(
       estimateFormsWidth(forms, fontSize, fontScale),
       estimateLabelWidth(column.label, fontScale),
     );
-    return Math.max(sizes.touchTarget, textWidth + 2 * CELL_PADDING);
+    return Math.max(sizes.touchTarget, textWidth + 2 * cellPadding);
   });
   return columnWidths.reduce(
     (sum, width) => sum + width,
-    labelWidth + ROW_LABEL_PADDING + CELL_PADDING,
+    labelWidth + ROW_LABEL_PADDING + cellPadding,
   );
 }
 
-/** Returns the largest font size at which `table` needs no scrolling, or undefined if none does. */
-export function findFittingFontSize(
+/** Returns the roomiest density at which `table` needs no scrolling, or undefined if none does. */
+export function findFittingDensity(
   table: TableContent,
   { width, fontScale }: TableViewport,
-): number | undefined {
-  return FORM_FONT_SIZES.find(
-    (fontSize) => estimateTableWidth(table, fontSize, fontScale) <= width,
-  );
+): Density | undefined {
+  return DENSITIES.find((density) => estimateTableWidth(table, density, fontScale) <= width);
 }
 
 /** Cells never wrap, so the fixed and the scrolling columns can share computed row heights. */

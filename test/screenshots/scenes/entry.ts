@@ -28,7 +28,7 @@ const OTHER_WORD_TYPES: EntryScenes = {
   'entry-adverb': ['gern'],
   'entry-preposition': ['auf'],
   'entry-conjunction': ['weil'],
-  'entry-particle': ['halt'],
+  'entry-particle': ['ja'],
   'entry-interjection': ['tschüss'],
   'entry-number': ['dritte'],
 };

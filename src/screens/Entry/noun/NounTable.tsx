@@ -6,7 +6,7 @@ import { CaseList } from '../../../components/forms/CaseList';
 import { FormTable } from '../../../components/forms/FormTable';
 import { getCell } from '../../../components/forms/getCell';
 import {
-  findFittingFontSize,
+  findFittingDensity,
   useTableViewport,
   type TableContent,
 } from '../../../components/forms/tableMetrics';
@@ -44,7 +44,7 @@ export function NounTable({
   }
 
   const table = [buildTable('full'), buildTable('short')].find(
-    (candidate) => (findFittingFontSize(candidate, viewport) ?? 0) >= fontSizes.body,
+    (candidate) => (findFittingDensity(candidate, viewport)?.fontSize ?? 0) >= fontSizes.body,
   );
   if (table) {
     return (
