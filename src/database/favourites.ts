@@ -15,8 +15,13 @@ export function listFavourites({ database, ownerId }: UserScope): Promise<Favour
   );
 }
 
-export async function listFavouriteIds(scope: UserScope): Promise<number[]> {
-  return (await listFavourites(scope)).map((favourite) => favourite.entryId);
+/** In no particular order. The ids arrive as one value, since each row is costly on a phone. */
+export async function listFavouriteIds({ database, ownerId }: UserScope): Promise<number[]> {
+  const [row] = await database.query<{ ids: string | null }>(
+    'SELECT group_concat(entry_id) AS ids FROM favourites WHERE owner_id = ? AND is_deleted = 0',
+    [ownerId],
+  );
+  return row?.ids?.split(',').map(Number) ?? [];
 }
 
 export async function isFavourite(

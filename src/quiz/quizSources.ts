@@ -12,6 +12,8 @@ import { countDueNouns, listDueNounIds, listMostMissedNouns } from '../database/
 import type { UserScope } from '../database/userScope';
 import type { QuizSource } from './types';
 
+const CANDIDATES_PER_QUESTION = 8;
+
 export interface SourceContext {
   scope: UserScope;
   dictionary: Database;
@@ -39,6 +41,26 @@ async function listAskableIds(
   return filterAskableNounIds(dictionary, candidateIds, favouriteIds);
 }
 
+/** Checks a sample of the favourites first, and all of them only if it has too few nouns. */
+async function sampleFavouriteNounIds(
+  { scope, dictionary }: SourceContext,
+  length: number,
+  random: () => number,
+): Promise<number[]> {
+  const favouriteIds = await listFavouriteIds(scope);
+  const candidateIds = sampleWithoutRepetition(
+    favouriteIds,
+    length * CANDIDATES_PER_QUESTION,
+    random,
+  );
+  const candidateNounIds = await filterAskableNounIds(dictionary, candidateIds, candidateIds);
+  const nounIds =
+    candidateNounIds.length >= length
+      ? candidateNounIds
+      : await filterAskableNounIds(dictionary, favouriteIds, favouriteIds);
+  return sampleWithoutRepetition(nounIds, length, random);
+}
+
 export async function countSourceNouns(
   context: SourceContext,
   source: QuizSource,
@@ -64,6 +86,9 @@ export async function selectQuestionIds(
   }
   if (source.kind === 'review') {
     return listDueNounIds(context.scope, context.nowMs, length);
+  }
+  if (source.kind === 'favourites') {
+    return sampleFavouriteNounIds(context, length, random);
   }
   return sampleWithoutRepetition(await listAskableIds(context, source), length, random);
 }

@@ -67,3 +67,19 @@ test('recent lookups leave out a vulgar noun that is not starred', async () => {
   await recordLookup(context.scope, await findEntryId('Arschloch'));
   expect(await selectQuestionIds(context, { kind: 'recent' }, 10, Math.random)).toEqual([appleId]);
 });
+
+test('the only noun among many favourites is always found', async () => {
+  const appleId = await findEntryId('Apfel');
+  const verbIds = Array.from({ length: 100 }, (_, index) => 100_001 + index);
+  for (const entryId of [appleId, ...verbIds]) {
+    await setFavourite(context.scope, { entryId, isStarred: true }, 0);
+  }
+  await fc.assert(
+    fc.asyncProperty(fc.string(), async (seed) => {
+      expect(await selectQuestionIds(context, { kind: 'favourites' }, 1, seedrandom(seed))).toEqual(
+        [appleId],
+      );
+    }),
+    options,
+  );
+});
