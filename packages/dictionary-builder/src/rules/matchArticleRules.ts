@@ -2,6 +2,7 @@ import { ARTICLE_BY_GENDER, type Gender } from '@wortfarbe/german-grammar';
 
 import type { ArticleRule } from './articleRules';
 import { hasFeature, type RuleNoun } from './nounFeatures';
+import { hasSeveralSyllables } from './syllables';
 
 export interface RuleMatch {
   slug: string;
@@ -15,12 +16,6 @@ export interface NounRuleMatches {
   primary: RuleMatch;
   /** Every rule that applies, in order of precedence. */
   matches: RuleMatch[];
-}
-
-const SYLLABLE_NUCLEUS_PATTERN = /äu|eu|au|ei|ai|ie|aa|ee|oo|ou|[aeiouyäöüé]/g;
-
-function hasSeveralSyllables(word: string): boolean {
-  return (word.match(SYLLABLE_NUCLEUS_PATTERN)?.length ?? 0) > 1;
 }
 
 function isMember({ grammar: { lemma, genders } }: RuleNoun, members: string[]): boolean {
