@@ -14,8 +14,10 @@ CREATE TABLE entries (
 );
 CREATE INDEX entries_by_rank ON entries (rank, facets);
 CREATE TABLE entry_details (
-  id INTEGER PRIMARY KEY, ipa TEXT, grammar TEXT NOT NULL, annotations TEXT NOT NULL
+  id INTEGER PRIMARY KEY, ipa TEXT, grammar_fields_id INTEGER NOT NULL,
+  grammar_values TEXT NOT NULL, annotations TEXT NOT NULL
 );
+CREATE TABLE grammar_fields (id INTEGER PRIMARY KEY, names TEXT NOT NULL);
 CREATE TABLE translations (
   language TEXT, rank INTEGER, facets INTEGER NOT NULL, text TEXT NOT NULL, folded_text TEXT,
   PRIMARY KEY (language, rank)
@@ -59,7 +61,7 @@ CREATE TABLE forms (
   PRIMARY KEY (key, rank, form_key_id, spelling)
 ) WITHOUT ROWID;
 CREATE TABLE compound_parts (
-  key TEXT, rank INTEGER, role TEXT, spelling TEXT NOT NULL, frequency INTEGER NOT NULL,
+  key TEXT, rank INTEGER, role TEXT, spelling TEXT, frequency INTEGER NOT NULL,
   PRIMARY KEY (key, rank, role)
 ) WITHOUT ROWID;
 `;

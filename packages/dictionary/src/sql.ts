@@ -8,24 +8,30 @@ export interface SqlFragment {
 
 type Interpolation = SqlFragment | string | number | readonly (string | number)[];
 
-export function joinSql(fragments: readonly SqlFragment[], separator: string): SqlFragment {
-  return {
-    text: fragments.map((fragment) => fragment.text).join(separator),
-    parameters: fragments.flatMap((fragment) => fragment.parameters),
-  };
-}
-
-function toFragment(value: Interpolation): SqlFragment {
+function appendValue(target: SqlFragment, value: Interpolation): void {
   if (typeof value === 'string') {
-    return { text: '?', parameters: [value] };
-  }
-  if (typeof value === 'number') {
+    target.text += '?';
+    target.parameters.push(value);
+  } else if (typeof value === 'number') {
     if (!Number.isSafeInteger(value)) {
       throw new RangeError(`A number in SQL must be a safe integer; received ${value}`);
     }
-    return { text: String(value), parameters: [] };
+    target.text += value;
+  } else if ('text' in value) {
+    target.text += value.text;
+    target.parameters.push(...value.parameters);
+  } else {
+    appendValue(target, joinSql(value, ','));
   }
-  return 'text' in value ? value : joinSql(value.map(toFragment), ',');
+}
+
+export function joinSql(values: readonly Interpolation[], separator: string): SqlFragment {
+  const fragment: SqlFragment = { text: '', parameters: [] };
+  values.forEach((value, index) => {
+    fragment.text += index > 0 ? separator : '';
+    appendValue(fragment, value);
+  });
+  return fragment;
 }
 
 /**
@@ -33,11 +39,12 @@ function toFragment(value: Interpolation): SqlFragment {
  * because Android binds them as text and allows only 999 parameters.
  */
 export function sql(strings: TemplateStringsArray, ...values: Interpolation[]): SqlFragment {
-  const fragments = values.map(toFragment);
-  return {
-    text: strings.map((part, index) => part + (fragments[index]?.text ?? '')).join(''),
-    parameters: fragments.flatMap((fragment) => fragment.parameters),
-  };
+  const fragment: SqlFragment = { text: strings[0] ?? '', parameters: [] };
+  values.forEach((value, index) => {
+    appendValue(fragment, value);
+    fragment.text += strings[index + 1];
+  });
+  return fragment;
 }
 
 export function selectRows<Row>(database: Database, statement: SqlFragment): Promise<Row[]> {

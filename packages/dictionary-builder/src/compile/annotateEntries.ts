@@ -3,7 +3,6 @@ import { getDeclensionGroup, isSeparableVerb, type PronounParts } from '@wortfar
 
 import type { Content } from '../content/readContent';
 import type { NounRuleMatches } from '../rules';
-import { createRuleReference } from './createRuleReference';
 import { groupBy } from './groupBy';
 import type { RankedEntry } from './rankEntries';
 
@@ -45,14 +44,10 @@ export function createAnnotator(
     const cellExamples = cellExamplesById
       .get(entry.id)
       ?.map(({ row }) => [row.formKey, row.german]);
-    const ruleMatch = ruleMatches.get(entry.id)?.primary;
     return {
       labels: omitEmpty(entry.labels),
       categories: entry.wordType === 'noun' ? entry.categories : undefined,
-      rule:
-        entry.wordType === 'noun' && ruleMatch
-          ? createRuleReference(entry, ruleMatch, content.rules)
-          : undefined,
+      rule: ruleMatches.get(entry.id)?.primary,
       examples: examplesById
         .get(entry.id)
         ?.map(({ row: { german, english } }) => ({ german, english })),

@@ -12,3 +12,17 @@ export function createRowWriter(connection: Connection, table: string): RowWrite
     statement.run(values);
   };
 }
+
+/** Returns a function from a text to its id in `table`, which inserts the text on first use. */
+export function createLookupTable(connection: Connection, table: string): (text: string) => number {
+  const writeRow = createRowWriter(connection, table);
+  const idsByText = new Map<string, number>();
+  return (text) => {
+    const id = idsByText.get(text) ?? idsByText.size;
+    if (!idsByText.has(text)) {
+      idsByText.set(text, id);
+      writeRow(id, text);
+    }
+    return id;
+  };
+}

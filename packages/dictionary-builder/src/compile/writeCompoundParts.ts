@@ -50,8 +50,15 @@ export function writeCompoundParts(connection: Connection, entries: readonly Ran
     const frequency = Math.round(Math.max(entry.zipf, MIN_ZIPF) * 100);
     for (const [role, spelling] of listParts(entry)) {
       if (entry.zipf >= (MIN_ZIPF_BY_LENGTH[spelling.length] ?? 0)) {
+        const lowerCaseSpelling = spelling.toLowerCase();
         for (const key of listGermanKeys(spelling)) {
-          writePart(removeSpaces(key), entry.rank, role, spelling, frequency);
+          writePart(
+            removeSpaces(key),
+            entry.rank,
+            role,
+            lowerCaseSpelling === key ? null : lowerCaseSpelling,
+            frequency,
+          );
         }
       }
     }

@@ -3,7 +3,7 @@ import type { Database as Connection } from 'better-sqlite3';
 
 import type { Content } from '../content/readContent';
 import type { RankedEntry } from './rankEntries';
-import { createRowWriter } from './rowWriter';
+import { createLookupTable, createRowWriter } from './rowWriter';
 
 /** A reflexive verb is filed under its infinitive, as in a printed dictionary. */
 function sortAlphabetically(entries: readonly RankedEntry[]): RankedEntry[] {
@@ -21,11 +21,19 @@ export function writeEntries(
 ): void {
   const writeEntry = createRowWriter(connection, 'entries');
   const writeDetails = createRowWriter(connection, 'entry_details');
+  const getFieldsId = createLookupTable(connection, 'grammar_fields');
   sortAlphabetically(entries).forEach((entry, sortKey) => {
     const { id, rank, facets, lemma, ipa, grammar, english } = entry;
     const genders = entry.wordType === 'noun' ? entry.grammar.genders.join('') : '';
     writeEntry(id, rank, facets, lemma, genders, sortKey, english[0] ?? null);
-    writeDetails(id, ipa, JSON.stringify(grammar), JSON.stringify(getAnnotations(entry)));
+    const fieldsId = getFieldsId(JSON.stringify(Object.keys(grammar)));
+    writeDetails(
+      id,
+      ipa,
+      fieldsId,
+      JSON.stringify(Object.values(grammar)),
+      JSON.stringify(getAnnotations(entry)),
+    );
   });
 }
 

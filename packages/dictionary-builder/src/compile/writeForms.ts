@@ -3,7 +3,7 @@ import { listSearchForms, type SearchForm } from '@wortfarbe/german-grammar';
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { RankedEntry } from './rankEntries';
-import { createRowWriter } from './rowWriter';
+import { createLookupTable, createRowWriter } from './rowWriter';
 
 /** A query loses its auxiliary, `am` and `sich`, so the index needs none of them. */
 function listIndexedForms(entry: RankedEntry): SearchForm[] {
@@ -16,16 +16,12 @@ function listIndexedForms(entry: RankedEntry): SearchForm[] {
 
 export function writeForms(connection: Connection, entries: readonly RankedEntry[]): void {
   const writeForm = createRowWriter(connection, 'forms');
-  const writeFormKey = createRowWriter(connection, 'form_keys');
-  const formKeyIds = new Map<string, number>();
+  const getFormKeyId = createLookupTable(connection, 'form_keys');
   for (const entry of entries) {
     for (const { form, formKey } of listIndexedForms(entry)) {
-      const formKeyId = formKeyIds.get(formKey) ?? formKeyIds.size;
-      formKeyIds.set(formKey, formKeyId);
       for (const key of listGermanKeys(form)) {
-        writeForm(key, entry.rank, formKeyId, form === key ? '' : form);
+        writeForm(key, entry.rank, getFormKeyId(formKey), form === key ? '' : form);
       }
     }
   }
-  formKeyIds.forEach((id, formKey) => writeFormKey(id, formKey));
 }

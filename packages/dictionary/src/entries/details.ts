@@ -3,6 +3,7 @@ import type { GrammarByWordType } from '@wortfarbe/german-grammar';
 import type { Language, UsageLabel, WordType } from '../classifications';
 import type { Database } from '../database';
 import { selectRows, sql, type SqlFragment } from '../sql';
+import { parseGrammar, selectGrammar } from './storedGrammar';
 import { createSummary, createSummaryColumns, type SummaryRow } from './summaries';
 import type { EntrySummary, NounRule } from './types';
 
@@ -45,7 +46,8 @@ export async function selectStoredEntries<Type extends WordType = WordType>(
 ): Promise<StoredEntry<Type>[]> {
   const rows = await selectRows<DetailsRow>(
     database,
-    sql`SELECT ${createSummaryColumns(language)}, ipa, grammar, annotations
+    sql`SELECT ${createSummaryColumns(language)}, ipa, annotations,
+      ${selectGrammar(sql`entries.id`)} AS grammar
       FROM entries CROSS JOIN entry_details ON entry_details.id = entries.id WHERE ${condition}`,
   );
   return rows.map((row) => ({
@@ -53,7 +55,7 @@ export async function selectStoredEntries<Type extends WordType = WordType>(
     rank: row.rank,
     summary: createSummary(row, language),
     ipa: row.ipa,
-    grammar: JSON.parse(row.grammar),
+    grammar: parseGrammar<Type>(row.grammar),
     annotations: JSON.parse(row.annotations),
   }));
 }

@@ -37,23 +37,45 @@ export function getQuizEligibility(facets: number): QuizEligibility {
   return hasFacet(facets, 'sensitive') ? 'whenStarred' : 'always';
 }
 
+type FacetFields = Pick<EntrySummary, 'wordType' | 'cefr' | 'isArticleless' | 'quizEligibility'>;
+
+/** A dictionary has only a few hundred distinct values of `facets`. */
+const facetFieldCache = new Map<number, FacetFields>();
+
+function getFacetFields(facets: number): FacetFields {
+  let fields = facetFieldCache.get(facets);
+  if (!fields) {
+    fields = {
+      wordType: decodeFacet(facets, WORD_TYPES),
+      cefr: decodeFacet(facets, CEFR_LEVELS),
+      isArticleless: hasFacet(facets, 'articleless'),
+      quizEligibility: getQuizEligibility(facets),
+    };
+    facetFieldCache.set(facets, fields);
+  }
+  return fields;
+}
+
 function getFirstTranslation({ senses, english }: SummaryRow, language: Language): LocalizedText {
-  const text = senses?.split(SENSE_SEPARATOR, 1)[0];
-  return text === undefined ? { text: english, language: 'en' } : { text, language };
+  if (senses === null) {
+    return { text: english, language: 'en' };
+  }
+  const end = senses.indexOf(SENSE_SEPARATOR);
+  return { text: end < 0 ? senses : senses.slice(0, end), language };
 }
 
 export function createSummary(row: SummaryRow, language: Language): EntrySummary {
-  const wordType = decodeFacet(row.facets, WORD_TYPES);
+  const { wordType, cefr, isArticleless, quizEligibility } = getFacetFields(row.facets);
   return {
     id: row.id,
     lemma: row.lemma,
     wordType,
-    cefr: decodeFacet(row.facets, CEFR_LEVELS),
-    genders: row.genders.split('') as Gender[],
+    cefr,
+    genders: [...row.genders] as Gender[],
     isPluralOnly: wordType === 'noun' && row.genders === '',
-    isArticleless: hasFacet(row.facets, 'articleless'),
+    isArticleless,
     translation: getFirstTranslation(row, language),
-    quizEligibility: getQuizEligibility(row.facets),
+    quizEligibility,
     sortKey: row.sortKey,
   };
 }

@@ -1,5 +1,6 @@
 import { inflectEntry, type EntryGrammar } from '@wortfarbe/german-grammar';
 
+import { parseGrammar } from '../entries/storedGrammar';
 import type { EntrySummary } from '../entries/types';
 import { findMatchRange } from '../text/findMatchRange';
 import { listGermanKeys } from '../text/indexKeys';
@@ -33,7 +34,10 @@ function describeForm(row: MatchRow, entry: EntrySummary, query: ParsedQuery): F
   const { wordType, lemma } = entry;
   const phraseCell =
     query.whole.key !== row.key && query.whole.key.includes(' ') && row.grammar !== null
-      ? findPhraseCell({ wordType, lemma, grammar: JSON.parse(row.grammar) }, query.whole.key)
+      ? findPhraseCell(
+          { wordType, lemma, grammar: parseGrammar(row.grammar) } as EntryGrammar,
+          query.whole.key,
+        )
       : undefined;
   return phraseCell ?? { kind: 'form', form: row.spelling ?? row.key, formKey: row.formKey ?? '' };
 }

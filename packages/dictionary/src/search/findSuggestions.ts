@@ -12,18 +12,14 @@ const MIN_KEY_LENGTH = 3;
 const MAX_KEY_LENGTH = 50;
 const MIN_KEY_LENGTH_FOR_TWO_EDITS = 6;
 const MIN_FORM_PREFIX_LENGTH = 4;
-const MAX_CANDIDATE_COUNT = 150;
+const MAX_CANDIDATE_COUNT = 100;
 const MAX_SUGGESTION_COUNT = 5;
 
-interface CandidateRow {
+export interface Suggestion {
   key: string;
   rank: number;
   sense: number;
   isForm: number;
-}
-
-export interface Suggestion extends CandidateRow {
-  distance: number;
 }
 
 /** True if the integer `bits` has at most `bitCount` bits set. */
@@ -103,11 +99,11 @@ export async function findSuggestions(
     ...listTermSelects(language, key, maxDistance, filter),
     ...(language === 'de' ? listFormSelects(key, filter) : []),
   ];
-  const rows = await selectRows<CandidateRow>(database, joinSql(selects, ' UNION ALL '));
-  const candidates = rows.map((row) => ({ ...row, distance: getEditDistance(key, row.key) }));
-  const minDistance = Math.min(maxDistance, ...candidates.map(({ distance }) => distance));
-  const closestCandidates = candidates
-    .filter(({ distance }) => distance === minDistance)
+  const rows = await selectRows<Suggestion>(database, joinSql(selects, ' UNION ALL '));
+  const distances = rows.map((row) => getEditDistance(key, row.key, maxDistance));
+  const minDistance = Math.min(maxDistance, ...distances);
+  const closestCandidates = rows
+    .filter((_, index) => distances[index] === minDistance)
     .sort(
       compareBy(
         ({ isForm }) => isForm,

@@ -5,7 +5,9 @@ import { rankMatches } from './rankMatches';
 import { selectMatches, type MatchRow } from './selectMatches';
 import type { SearchFilters } from './types';
 
-export interface RankedMatch extends MatchRow {
+export interface RankedMatch {
+  rank: number;
+  row: MatchRow;
   query: ParsedQuery;
 }
 
@@ -20,5 +22,7 @@ export async function matchEntries(
   filters: SearchFilters,
 ): Promise<RankedMatch[]> {
   const rows = await selectMatches(database, queries, filters);
-  return queries.flatMap((query) => rankMatches(rows, query).map((row) => ({ ...row, query })));
+  return queries.flatMap((query) =>
+    rankMatches(rows, query).map((row) => ({ rank: row.rank, row, query })),
+  );
 }

@@ -18,8 +18,9 @@ export function createPrefixCondition(column: SqlFragment, prefix: string): SqlF
 
 /** Of the keys of one entry that start with `prefix`, only the first shares less than all of it. */
 function createFirstKeyCondition(prefix: string): SqlFragment {
+  // The length is bound, so that the connection can reuse the prepared statement.
   return sql`${createPrefixCondition(sql`candidate.key`, prefix)}
-    AND candidate.shared_length < ${prefix.length}`;
+    AND candidate.shared_length < CAST(${String(prefix.length)} AS INTEGER)`;
 }
 
 function listKeys({ readings, wordReadings }: ParsedQuery): string[] {
@@ -51,18 +52,16 @@ export function createPrefixSource(language: Language, key: string): SqlFragment
     WHERE candidate.language = ${language} AND ${createFirstKeyCondition(key)}`;
 }
 
-export function createLemmaSubstringSource(key: string): SqlFragment {
-  return sql`FROM lemma_suffixes candidate WHERE ${createFirstKeyCondition(key)}`;
-}
-
-/** Reads the rows of only those blocks whose text has `key` and whose facets pass `filters`. */
-export function createTranslationSubstringSource(
-  language: Language,
-  key: string,
+/** For a translation, reads the rows of only those blocks that have the key and pass `filters`. */
+export function createSubstringSource(
+  { language, core }: ParsedQuery,
   filters: SearchFilters,
 ): SqlFragment {
+  if (language === 'de') {
+    return sql`FROM lemma_suffixes candidate WHERE ${createFirstKeyCondition(core.key)}`;
+  }
   // A folded key has none of GLOB's wildcards.
-  const pattern = `*${key}*`;
+  const pattern = sql`'*' || ${core.key} || '*'`;
   return sql`FROM translation_blocks block
     CROSS JOIN translations candidate ON candidate.language = block.language
       AND candidate.rank BETWEEN block.first_rank AND block.last_rank

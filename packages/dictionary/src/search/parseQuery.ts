@@ -37,6 +37,7 @@ export interface ParsedQuery {
   /** The single words of a German phrase, whose matches come last. */
   wordReadings: Reading[];
   prefixKeys: string[];
+  matchesSubstrings: boolean;
   /** What the function words say about the entry: `die See` is a feminine noun. */
   expectedFacets: Facet[];
   /** The text in round brackets, as in `bank (of a river)`; empty if there is none. */
@@ -140,6 +141,7 @@ export function parseQuery(query: string, language: Language): ParsedQuery | nul
     language,
     whole,
     core,
+    matchesSubstrings: true,
     clarifier: /\(.+\)/.exec(query)?.[0] ?? '',
     readings: listDistinctReadings([whole, ...readings, joinWords(core), ...joinedWhole]),
     prefixKeys: listDistinctReadings([whole, core, joinWords(core)]).map(({ key }) => key),

@@ -46,10 +46,14 @@ function rankGermanReading(rows: MatchRow[], query: ParsedQuery, reading: Readin
   const compareIgnoringCase = compareBy(getMissingFacetCount, (row) =>
     Math.max(getDistance(row), SpellingDistance.letterCase),
   );
+  // With ss for ß, `strasse` is as much Straße as a form of Strass, so the more common word wins.
+  const precedesLemma = (form: MatchRow, lemma: MatchRow) =>
+    compareIgnoringCase(form, lemma) < 0 &&
+    (getDistance(lemma) !== SpellingDistance.transliterated || form.rank < lemma.rank);
   const lemmas = filterRows(rows, 'exact', reading.key).sort(compareRows);
   const [bestLemma] = lemmas;
   const leadingForms = filterRows(rows, 'form', reading.key)
-    .filter((form) => !bestLemma || compareIgnoringCase(form, bestLemma) < 0)
+    .filter((form) => !bestLemma || precedesLemma(form, bestLemma))
     .sort(compareRows);
   return [...leadingForms, ...lemmas];
 }
@@ -80,8 +84,10 @@ function contradictsTypedMarks(row: MatchRow, { text, key }: Reading): boolean {
 }
 
 function identifySubstringSense(row: MatchRow): MatchRow {
-  const sense = listSenses(row).findIndex((text) => foldSense(text).includes(row.key));
-  return { ...row, sense };
+  const senses = listSenses(row);
+  const sense =
+    senses.length > 1 ? senses.findIndex((text) => foldSense(text).includes(row.key)) : 0;
+  return sense > 0 ? { ...row, sense } : row;
 }
 
 function rankTranslationMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[] {

@@ -64,12 +64,14 @@ async function findMatches(
   const sectionLanguages = [...new Set(['de', translationLanguage] as const)].filter(
     (candidate) => ownMatches.length === 0 && !resultLanguages.includes(candidate),
   );
-  const englishQueries = parseQueries(query, resultLanguages.slice(1));
-  const otherQueries = [...englishQueries, ...parseQueries(query, sectionLanguages)];
+  // A substring in a language that was not asked for is mostly chance: Hund is in thunder.
+  const otherQueries = parseQueries(query, [...resultLanguages.slice(1), ...sectionLanguages]).map(
+    (otherQuery) => ({ ...otherQuery, matchesSubstrings: false }),
+  );
   const otherMatches = await matchEntries(database, otherQueries, filters);
 
   const filterMatches = (languages: Language[]) =>
-    otherMatches.filter((match) => languages.includes(match.language));
+    otherMatches.filter((match) => languages.includes(match.query.language));
   const sections = sectionLanguages.map((sectionLanguage) => ({
     language: sectionLanguage,
     matches: filterMatches([sectionLanguage]).slice(0, MAX_SECTION_RESULT_COUNT),
@@ -114,7 +116,7 @@ async function createResponse(
   const getEntry = await loadSummariesByRank(database, ranks, translationLanguage);
   const createResult = (match: RankedMatch): SearchResult => {
     const entry = getEntry(match.rank);
-    return { ...entry, match: describeMatch(match, entry, match.query) };
+    return { ...entry, match: describeMatch(match.row, entry, match.query) };
   };
   return {
     results: results.map(createResult),

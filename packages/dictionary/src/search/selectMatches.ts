@@ -1,14 +1,14 @@
 import type { Language } from '../classifications';
 import type { Database } from '../database';
+import { selectGrammar } from '../entries/storedGrammar';
 import { joinSql, selectRows, sql, type SqlFragment } from '../sql';
 import { createFilterCondition } from './filterConditions';
 import {
   CANDIDATE,
   createExactSource,
   createFormSource,
-  createLemmaSubstringSource,
   createPrefixSource,
-  createTranslationSubstringSource,
+  createSubstringSource,
 } from './matchSources';
 import type { ParsedQuery } from './parseQuery';
 import { MAX_RESULT_COUNT, type SearchFilters } from './types';
@@ -25,7 +25,7 @@ export interface MatchRow {
   /** The lemma of an exact German match, the inflected form, or all senses of a translation. */
   spelling: string | null;
   formKey: string | null;
-  /** The principal parts of an inflected form's entry, as JSON. */
+  /** The principal parts of an inflected form's entry, for parseGrammar. */
   grammar: string | null;
 }
 
@@ -47,23 +47,17 @@ function selectTier(query: ParsedQuery, tier: MatchRow['tier'], hits: SqlFragmen
 function selectForms(query: ParsedQuery, filter: SqlFragment): SqlFragment {
   return sql`SELECT 'de', 'form', forms.key, forms.rank, candidate.facets, 0,
       coalesce(nullif(forms.spelling, ''), forms.key), form_keys.form_key,
-      (SELECT grammar FROM entry_details WHERE id = candidate.id)
+      ${selectGrammar(sql`candidate.id`)}
     ${createFormSource(query)} AND ${filter}`;
 }
 
 function selectSubstrings(query: ParsedQuery, filters: SearchFilters): SqlFragment {
   const { language, core } = query;
   const filter = createFilterCondition(CANDIDATE, filters);
-  const [source, order] =
-    language === 'de'
-      ? [createLemmaSubstringSource(core.key), sql`candidate.rank`]
-      : [
-          createTranslationSubstringSource(language, core.key, filters),
-          sql`block.first_rank, candidate.rank`,
-        ];
+  const order = language === 'de' ? sql`candidate.rank` : sql`block.first_rank, candidate.rank`;
   // LIMIT 0 skips the scan when the prefix matches fill the list.
   return sql`SELECT ${core.key} AS key, candidate.rank AS rank, candidate.facets AS facets, 0 AS sense
-    ${source} AND ${filter} ORDER BY ${order}
+    ${createSubstringSource(query, filters)} AND ${filter} ORDER BY ${order}
     LIMIT ${MAX_RESULT_COUNT} * NOT EXISTS (SELECT 1 ${createPrefixSource(language, core.key)}
       AND ${filter} LIMIT 1 OFFSET ${MAX_RESULT_COUNT - 1})`;
 }
@@ -84,7 +78,9 @@ function listTierSelects(query: ParsedQuery, filters: SearchFilters): SqlFragmen
         selectTerms(sql`${key}`, createPrefixSource(query.language, key)),
       ),
     ),
-    selectTier(query, 'substring', selectSubstrings(query, filters)),
+    ...(query.matchesSubstrings
+      ? [selectTier(query, 'substring', selectSubstrings(query, filters))]
+      : []),
   ];
 }
 
@@ -99,13 +95,11 @@ export async function selectMatches(
 }
 
 function listSources(query: ParsedQuery): SqlFragment[] {
-  const { language, core, prefixKeys } = query;
   return [
     createExactSource(query),
-    ...prefixKeys.map((key) => createPrefixSource(language, key)),
-    ...(language === 'de'
-      ? [createFormSource(query), createLemmaSubstringSource(core.key)]
-      : [createTranslationSubstringSource(language, core.key, {})]),
+    ...query.prefixKeys.map((key) => createPrefixSource(query.language, key)),
+    ...(query.language === 'de' ? [createFormSource(query)] : []),
+    ...(query.matchesSubstrings ? [createSubstringSource(query, {})] : []),
   ];
 }
 

@@ -68,7 +68,8 @@ function selectParts(database: Database, letters: string): Promise<PartRow[]> {
     database,
     sql`WITH RECURSIVE numbers (value) AS
         (SELECT 1 UNION ALL SELECT value + 1 FROM numbers WHERE value < ${letters.length})
-      SELECT key, rank, role, spelling, frequency FROM compound_parts WHERE key IN
+      SELECT key, rank, role, coalesce(spelling, key) AS spelling, frequency
+      FROM compound_parts WHERE key IN
         (SELECT substr(${letters}, start.value, size.value) FROM numbers start, numbers size
           WHERE size.value BETWEEN ${MIN_PART_LENGTH} AND ${MAX_PART_LENGTH}
             AND start.value + size.value <= ${letters.length + 1})

@@ -1,31 +1,35 @@
 const LETTER_MASK_BIT_COUNT = 31;
 
-/** Counts insertions, deletions, substitutions and transpositions (optimal string alignment). */
-export function getEditDistance(source: string, target: string): number {
-  let secondLastRow: number[] = [];
-  let lastRow = Array.from({ length: target.length + 1 }, (_, index) => index);
-  for (let sourceIndex = 0; sourceIndex < source.length; sourceIndex++) {
-    const row = [sourceIndex + 1];
-    for (let targetIndex = 0; targetIndex < target.length; targetIndex++) {
-      const substitutionCost = source[sourceIndex] === target[targetIndex] ? 0 : 1;
-      const isTransposition =
-        sourceIndex > 0 &&
-        targetIndex > 0 &&
-        source[sourceIndex] === target[targetIndex - 1] &&
-        source[sourceIndex - 1] === target[targetIndex];
-      row.push(
-        Math.min(
-          (row[targetIndex] ?? Infinity) + 1,
-          (lastRow[targetIndex + 1] ?? Infinity) + 1,
-          (lastRow[targetIndex] ?? Infinity) + substitutionCost,
-          isTransposition ? (secondLastRow[targetIndex - 1] ?? Infinity) + 1 : Infinity,
-        ),
-      );
-    }
-    secondLastRow = lastRow;
-    lastRow = row;
+/**
+ * Counts insertions, deletions, substitutions and transpositions of neighbouring letters.
+ * Returns Infinity if more than `maxDistance` are needed.
+ */
+export function getEditDistance(source: string, target: string, maxDistance: number): number {
+  if (source === target) {
+    return 0;
   }
-  return lastRow[target.length] ?? Infinity;
+  if (maxDistance === 0 || Math.abs(source.length - target.length) > maxDistance) {
+    return Infinity;
+  }
+  let index = 0;
+  while (source[index] === target[index]) {
+    index++;
+  }
+  const isTransposition =
+    source[index] === target[index + 1] && source[index + 1] === target[index];
+  const next = index + 1;
+  const remainingDistance = maxDistance - 1;
+  return (
+    1 +
+    Math.min(
+      getEditDistance(source.slice(next), target.slice(next), remainingDistance),
+      getEditDistance(source.slice(next), target.slice(index), remainingDistance),
+      getEditDistance(source.slice(index), target.slice(next), remainingDistance),
+      isTransposition
+        ? getEditDistance(source.slice(next + 1), target.slice(next + 1), remainingDistance)
+        : Infinity,
+    )
+  );
 }
 
 /** Hashes the set of letters in `key`. One edit sets at most one bit and clears at most one. */

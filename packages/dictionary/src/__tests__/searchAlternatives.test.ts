@@ -1,0 +1,77 @@
+import type { Language } from '..';
+import { buildFixtureDictionary, createSearch, listLemmas } from './fixtureDictionary';
+
+const search = createSearch(buildFixtureDictionary().database);
+
+describe('suggestions', () => {
+  it.each<[string, Language, string, string]>([
+    ['a missing letter', 'de', 'Fahrad', 'Fahrrad'],
+    ['swapped letters', 'de', 'Wohnnug', 'Wohnung'],
+    ['a wrong first letter', 'de', 'Vahrrad', 'Fahrrad'],
+    ['an extra first letter', 'de', 'Dapfel', 'Apfel'],
+    ['swapped first letters', 'de', 'Pafel', 'Apfel'],
+    ['two typos in a long word', 'de', 'Krangenhauz', 'Krankenhaus'],
+    ['a typo in a form', 'de', 'gegagen', 'gehen'],
+    ['a typo after an article', 'de', 'das Fahrad', 'Fahrrad'],
+    ['a typo in a translation', 'fr', 'chein', 'Hund'],
+  ])('corrects %s', async (_, language, query, expectedLemma) => {
+    expect(listLemmas((await search(query, language)).suggestions)).toEqual([expectedLemma]);
+  });
+
+  it('are empty when nothing is close', async () => {
+    expect((await search('qwertz')).suggestions).toEqual([]);
+  });
+
+  it('are empty when there are results', async () => {
+    expect((await search('Bar')).suggestions).toEqual([]);
+  });
+});
+
+describe('an unknown compound', () => {
+  it.each([
+    ['Balkonblumentopf', ['Balkon', 'Blumentopf']],
+    ['Stachelbeereis', ['Stachelbeere', 'Eis']],
+    ['Schreibbank', ['schreiben', 'Bank']],
+    ['Häuserzug', ['Haus', 'Zug']],
+    ['Apfel-Reis', ['Apfel', 'Reis']],
+    ['fruehstuecksapfel', ['Frühstück', 'Apfel']],
+    ['der Regenwassertopf', ['Regen', 'Wasser', 'Topf']],
+    ['Apfelbar', ['Apfel', 'Bar']],
+    ['Apfelbär', ['Apfel', 'Bär']],
+  ])('%s splits into %j', async (query, expectedLemmas) => {
+    const { compound } = await search(query);
+    expect(compound?.parts.map(({ entry }) => entry.lemma)).toEqual(expectedLemmas);
+  });
+
+  it('names its linking elements', async () => {
+    expect((await search('Wohnungshundetopf')).compound?.parts).toMatchObject([
+      { text: 'Wohnung', linkingElement: 's' },
+      { text: 'hund', linkingElement: 'e' },
+      { text: 'topf', linkingElement: '' },
+    ]);
+  });
+
+  it('has both genders of its last noun', async () => {
+    expect((await search('Apfeljoghurt')).compound?.head.genders).toEqual(['m', 'n']);
+  });
+
+  it('lists the homonyms of its last noun', async () => {
+    expect((await search('Regensee')).compound).toMatchObject({
+      head: { genders: ['m'] },
+      headHomonyms: [{ genders: ['f'] }],
+    });
+  });
+
+  it('is shown in the singular, which the article fits', async () => {
+    expect((await search('balkontöpfe')).compound?.word).toBe('Balkontopf');
+  });
+
+  it.each([
+    ['an unknown start', 'Xyzblumentopf'],
+    ['an unknown end', 'Blumentopfxy'],
+    ['an adjective at the end', 'hundemüde'],
+    ['the suffix -schaft', 'Elternschaft'],
+  ])('does not split with %s', async (_, query) => {
+    expect((await search(query)).compound).toBeNull();
+  });
+});
