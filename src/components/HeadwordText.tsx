@@ -21,14 +21,18 @@ export function ArticleSpans({ headword }: { headword: Headword }): ReactElement
 }
 
 /** Returns the headword size at which `text` fits the content column less `reservedWidth`. */
-export function useHeadwordSize(text: string, reservedWidth: number): number {
+export function useHeadwordSize(
+  text: string,
+  reservedWidth: number,
+  maxSize: number = fontSizes.headword,
+): number {
   const { width, fontScale } = useWindowDimensions();
   const availableWidth = (Math.min(width, sizes.contentWidth) - reservedWidth) / fontScale;
   return fitFontSize({
     text,
     availableWidth,
-    minSize: fontSizes.body,
-    maxSize: fontSizes.headword,
+    minSize: fontSizes.caption,
+    maxSize,
   });
 }
 

@@ -4,6 +4,9 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** This share of the track is divided evenly; the rest goes to the longer labels. */
+const EVEN_WIDTH_PERCENTAGE = 84;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -30,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             label={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { minWidth: `${EVEN_WIDTH_PERCENTAGE / options.length}%` }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text weight="medium" color={isSelected ? 'text' : 'textMuted'} isCentered>
@@ -54,7 +57,7 @@ const useStyles = createStyles((colors) => ({
   },
   target: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
+
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,

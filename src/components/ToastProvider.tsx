@@ -1,4 +1,11 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,8 +25,18 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const [ToastContext, useShowToast] = createRequiredContext<(toast: Toast) => void>('ToastContext');
-export { useShowToast };
+const [ToastContext, useSetToast] =
+  createRequiredContext<Dispatch<SetStateAction<Toast | null>>>('ToastContext');
+
+export function useShowToast(): (toast: Toast) => void {
+  return useSetToast();
+}
+
+/** Returns a function that hides a toast with an action, which belongs to the screen that showed it. */
+export function useDismissActionToast(): () => void {
+  const setToast = useSetToast();
+  return () => setToast((toast) => (toast?.action ? null : toast));
+}
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();

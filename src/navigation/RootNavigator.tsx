@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useDirection } from '../components/DirectionView';
+import { useDismissActionToast } from '../components/ToastProvider';
 import { QuizScreen } from '../screens/Quiz/QuizScreen';
 import { ResultsScreen } from '../screens/Results/ResultsScreen';
 import { EmailAddressScreen } from '../screens/SignIn/EmailAddressScreen';
@@ -19,6 +20,7 @@ export function RootNavigator(): ReactElement {
   };
   return (
     <NavigationContainer
+      onStateChange={useDismissActionToast()}
       theme={theme}
       direction={useDirection()}
       documentTitle={{ enabled: false }}

@@ -13,7 +13,7 @@ import { formatHeadword } from '../../utils/articles';
 export function CompoundCard({ compound }: { compound: CompoundSplit }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const size = Math.min(fontSizes.heading, useHeadwordSize(compound.word, 4 * spacing.lg));
+  const size = useHeadwordSize(compound.word, 4 * spacing.lg, fontSizes.heading);
   return (
     <Section title={t('search.compoundTitle')}>
       <RowGroup>
