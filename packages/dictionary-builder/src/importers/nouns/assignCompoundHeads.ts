@@ -1,4 +1,5 @@
 // Fills the empty `head` cells of content/nouns. A cell that has a value is kept.
+// content/non-compounds.tsv lists the nouns that only look like compounds.
 import path from 'node:path';
 
 import { NOUN_COLUMN_NAMES, nounRowSchema } from '../../content/nounRows';
@@ -28,10 +29,14 @@ function assignCompoundHeads(): void {
     nounsByLemma: groupByKey(nouns, (noun) => noun.lemma),
     modifiers: new Set(modifiers.map((word) => word.toLowerCase().replace(/^sich /, ''))),
   };
-  const records = rows.map(({ record, noun }) => ({
-    ...record,
-    head: record.head || (findCompoundHead(noun, lexicon) ?? ''),
-  }));
+  const nonCompounds = new Set(
+    readTsvRecords(path.join(CONTENT_DIRECTORY, 'non-compounds.tsv')).map(({ row }) => row.lemma),
+  );
+  const records = rows.map(({ record, noun }) =>
+    record.head || nonCompounds.has(noun.lemma)
+      ? record
+      : { ...record, head: findCompoundHead(noun, lexicon) ?? '' },
+  );
   writeTsvShards(path.join(CONTENT_DIRECTORY, 'nouns'), NOUN_COLUMN_NAMES, records);
 }
 

@@ -8,7 +8,7 @@ export interface CompoundLexicon {
 
 const LINKING_ELEMENTS = ['', 's', 'es', 'n', 'en', 'e', 'er', 'ens'];
 /** Endings that a word loses as a modifier: Schule → Schulhof, waschen → Waschmaschine. */
-const DROPPED_ENDINGS = ['', 'e', 'en', 'n'];
+const DROPPED_ENDINGS = ['e', 'en', 'n'];
 /** These derive a noun from a prefixed verb (Besuch, Ausgang) instead of forming a compound. */
 const PREFIX_PATTERN =
   /^(ab|an|auf|aus|be|bei|dar|de|dis|durch|ein|ent|er|ex|fort|ge|her|hin|in|inter|kom|kon|miss|mit|nach|per|prä|pro|re|sub|trans|über|um|un|unter|ur|ver|vor|weg|wider|zer|zu|zurück|zusammen)$/;
@@ -20,12 +20,12 @@ function isLongEnough(word: string): boolean {
   return word.length > 2 || SHORT_WORDS.includes(word);
 }
 
-function isModifier(text: string, modifiers: ReadonlySet<string>): boolean {
+function isModifier(text: string, modifiers: ReadonlySet<string>, endings: string[]): boolean {
   if (PREFIX_PATTERN.test(text)) return false;
   return LINKING_ELEMENTS.filter((element) => text.endsWith(element))
     .map((element) => text.slice(0, text.length - element.length))
     .filter(isLongEnough)
-    .some((stem) => DROPPED_ENDINGS.some((ending) => modifiers.has(stem + ending)));
+    .some((stem) => endings.some((ending) => modifiers.has(stem + ending)));
 }
 
 function inflectsAlike(compound: NounParts, head: NounParts): boolean {
@@ -37,8 +37,7 @@ function inflectsAlike(compound: NounParts, head: NounParts): boolean {
   return sharesGender && (sharesPlural || lacksPlural) && compound.declension === head.declension;
 }
 
-/** Returns the longest last noun that follows a known word and inflects like `noun`. */
-export function findCompoundHead(noun: NounParts, lexicon: CompoundLexicon): string | null {
+function findLongestHead(noun: NounParts, lexicon: CompoundLexicon, modifierEndings: string[]) {
   const word = noun.lemma.toLowerCase();
   for (let start = 2; start < word.length; start++) {
     const modifier = word.slice(0, start);
@@ -48,10 +47,18 @@ export function findCompoundHead(noun: NounParts, lexicon: CompoundLexicon): str
       isLongEnough(ending) &&
       !SUFFIX_PATTERN.test(ending) &&
       lexicon.nounsByLemma.get(headLemma)?.some((head) => inflectsAlike(noun, head)) &&
-      (modifier.endsWith('-') || isModifier(modifier, lexicon.modifiers))
+      (modifier.endsWith('-') || isModifier(modifier, lexicon.modifiers, modifierEndings))
     ) {
       return headLemma;
     }
   }
   return null;
+}
+
+/**
+ * Returns the longest last noun that follows a known word and inflects like `noun`.
+ * A complete modifier wins over a shortened one: Wasser|zähler, not Wass|erzähler.
+ */
+export function findCompoundHead(noun: NounParts, lexicon: CompoundLexicon): string | null {
+  return findLongestHead(noun, lexicon, ['']) ?? findLongestHead(noun, lexicon, DROPPED_ENDINGS);
 }
