@@ -36,7 +36,8 @@ export function createAnnotator(
   const cellExamplesById = groupBy(content.cellExamples, ({ row }) => row.id);
   const entriesByLemma = groupBy(entries, ({ lemma }) => lemma);
   const verbsByBaseLemma = groupBy(entries, getBaseVerbLemma);
-  const pronounsByGroup = groupBy(entries, getDeclensionGroupKey);
+  const decliningPronouns = entries.filter((entry) => getDeclensionGroupKey(entry) !== null);
+  const pronounsByGroup = groupBy(decliningPronouns, getDeclensionGroupKey);
 
   return (entry) => {
     const listOtherIds = (group: RankedEntry[] | undefined) =>

@@ -21,7 +21,7 @@ function writeTables(connection: Connection, content: Content): void {
   writeEntries(connection, entries, createAnnotator(content, entries, ruleMatches));
   writeTexts(connection, content);
   writeCategories(connection, content, nouns);
-  writeQuizNouns(connection, content, nouns);
+  writeQuizNouns(connection, nouns);
   writeArticleRules(connection, content, nouns, ruleMatches);
   writeTranslations(connection, entries);
   writeTerms(connection, entries);

@@ -18,8 +18,10 @@ function filterAskableNouns(nouns: readonly RankedNoun[]): RankedNoun[] {
   return nouns.filter(({ facets }) => getQuizEligibility(facets) === 'always');
 }
 
-function filterByCategory(nouns: readonly RankedNoun[], slug: string): RankedNoun[] {
-  return nouns.filter(({ categories }) => categories.includes(slug));
+function groupByCategory(nouns: readonly RankedNoun[]): Map<string, RankedNoun[]> {
+  const memberships = nouns.flatMap((noun) => noun.categories.map((slug) => ({ slug, noun })));
+  const groups = [...groupBy(memberships, ({ slug }) => slug)];
+  return new Map(groups.map(([slug, members]) => [slug, members.map(({ noun }) => noun)]));
 }
 
 export function writeCategories(
@@ -29,19 +31,16 @@ export function writeCategories(
 ): void {
   const writeCategory = createRowWriter(connection, 'categories');
   const writeCategoryNoun = createRowWriter(connection, 'category_nouns');
+  const nounsByCategory = groupByCategory(nouns);
   for (const { row } of content.categories) {
-    const members = filterByCategory(nouns, row.slug);
+    const members = nounsByCategory.get(row.slug) ?? [];
     writeCategory(row.slug, row.icon, filterAskableNouns(members).length);
     members.forEach(({ rank, facets }) => writeCategoryNoun(row.slug, rank, facets));
   }
 }
 
 /** Numbers the nouns of each quiz source from 0, so that a sample is a set of positions. */
-export function writeQuizNouns(
-  connection: Connection,
-  content: Content,
-  nouns: readonly RankedNoun[],
-): void {
+export function writeQuizNouns(connection: Connection, nouns: readonly RankedNoun[]): void {
   const writeQuizNoun = createRowWriter(connection, 'quiz_nouns');
   const writeSource = (source: NounSource, members: readonly RankedNoun[]) =>
     filterAskableNouns(members).forEach(({ id }, position) =>
@@ -52,8 +51,8 @@ export function writeQuizNouns(
     const members = nouns.filter(({ level }) => level === cefr);
     writeSource({ kind: 'cefr', cefr }, members);
   }
-  for (const { row } of content.categories) {
-    writeSource({ kind: 'category', category: row.slug }, filterByCategory(nouns, row.slug));
+  for (const [category, members] of groupByCategory(nouns)) {
+    writeSource({ kind: 'category', category }, members);
   }
 }
 

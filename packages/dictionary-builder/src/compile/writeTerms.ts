@@ -11,19 +11,18 @@ import type { Database as Connection } from 'better-sqlite3';
 
 import type { RankedEntry } from './rankEntries';
 import { createRowWriter } from './rowWriter';
-import { addSharedLengths } from './sharedLengths';
+import { createKeyTracker } from './keyTracker';
 
 /** More than any alphabet has; it bounds the typo lookups in Chinese and Japanese. */
 const MAX_INITIAL_COUNT = 80;
 
 /** German is searched by its lemmas, not by its definitions. */
-function listTerms(entry: RankedEntry, language: Language): { key: string; sense: number }[] {
-  if (language === 'de') {
-    return listLemmaKeys(entry.lemma).map((key) => ({ key, sense: 0 }));
-  }
-  return (entry.translations[language] ?? []).flatMap((text, sense) =>
-    listSenseKeys(text, language, entry.wordType).map((key) => ({ key, sense })),
-  );
+function listKeysBySense(entry: RankedEntry, language: Language): string[][] {
+  return language === 'de'
+    ? [listLemmaKeys(entry.lemma)]
+    : (entry.translations[language] ?? []).map((text) =>
+        listSenseKeys(text, language, entry.wordType),
+      );
 }
 
 export function writeTerms(connection: Connection, entries: readonly RankedEntry[]): void {
@@ -33,9 +32,23 @@ export function writeTerms(connection: Connection, entries: readonly RankedEntry
     WHERE language = ? GROUP BY letter ORDER BY count(*) DESC, letter LIMIT ${MAX_INITIAL_COUNT}`);
   for (const language of LANGUAGES) {
     for (const entry of entries) {
-      for (const { key, sense, sharedLength } of addSharedLengths(listTerms(entry, language))) {
-        writeTerm(language, key, entry.rank, entry.facets, sense, sharedLength, getLetterMask(key));
-      }
+      const addKey = createKeyTracker();
+      listKeysBySense(entry, language).forEach((keys, sense) => {
+        for (const key of keys) {
+          const sharedLength = addKey(key);
+          if (sharedLength !== null) {
+            writeTerm(
+              language,
+              key,
+              entry.rank,
+              entry.facets,
+              sense,
+              sharedLength,
+              getLetterMask(key),
+            );
+          }
+        }
+      });
     }
     writeInitials.run(language);
   }
@@ -43,7 +56,8 @@ export function writeTerms(connection: Connection, entries: readonly RankedEntry
 
 /** Umlauts are expanded after slicing, so that no suffix starts inside `ue`. */
 function listSuffixKeys(lemma: string): string[] {
-  return Array.from(lemma, (_, start) => lemma.slice(start))
+  const text = lemma.replace(/ß/g, 'ss');
+  return Array.from(text, (_, start) => text.slice(start))
     .slice(1)
     .filter((suffix) => foldText(suffix.charAt(0)) !== '')
     .flatMap(listGermanKeys);
@@ -52,9 +66,12 @@ function listSuffixKeys(lemma: string): string[] {
 export function writeLemmaSuffixes(connection: Connection, entries: readonly RankedEntry[]): void {
   const writeSuffix = createRowWriter(connection, 'lemma_suffixes');
   for (const { lemma, rank, facets } of entries) {
-    const suffixes = listSuffixKeys(lemma).map((key) => ({ key }));
-    for (const { key, sharedLength } of addSharedLengths(suffixes)) {
-      writeSuffix(key, rank, facets, sharedLength);
+    const addKey = createKeyTracker();
+    for (const key of listSuffixKeys(lemma)) {
+      const sharedLength = addKey(key);
+      if (sharedLength !== null) {
+        writeSuffix(key, rank, facets, sharedLength);
+      }
     }
   }
 }

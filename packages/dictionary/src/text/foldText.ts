@@ -7,6 +7,8 @@ const INVISIBLE_CHARACTER = /(?!\u200c)\p{Cf}|[\ufe00-\ufe0f]|\u034f|\u0640/gu;
 const IGNORED_MARK = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u093c/g;
 /** `%` and `_` count as letters, so that they match only themselves. */
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}%_]/u;
+/** Text that differs from its key only in letter case. */
+const PLAIN_WORDS = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
@@ -52,6 +54,9 @@ function foldCharacter(character: string): string {
  * omit when typing, and with a single space for each run of punctuation and white space.
  */
 export function foldText(text: string): string {
+  if (PLAIN_WORDS.test(text)) {
+    return text.toLowerCase();
+  }
   let folded = '';
   for (const character of normalizeText(text)) {
     folded += foldCharacter(character);
