@@ -67,6 +67,10 @@ test.each<[string, Gender, string]>([
   ['Baum', 'm', 'ending-um'],
   ['Termin', 'm', 'ending-in'],
   ['Gegner', 'm', 'prefix-ge'],
+  ['Gesundheit', 'f', 'prefix-ge'],
+  ['Leben', 'n', 'ending-en'],
+  ['Gang', 'f', 'verb-stems'],
+  ['NATO', 'f', 'ending-o'],
 ])('%s (%s) only looks like a case of %s', (lemma, gender, slug) => {
   const matches = matchNoun(createNoun(lemma, gender))?.matches ?? [];
 

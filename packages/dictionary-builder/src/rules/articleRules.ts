@@ -25,13 +25,15 @@ const articleRuleSchema = z.object({
   scope: createEnumCell(['all', 'simple']),
   /** Tested on the lowercase lemma of the noun, or of its last noun if it is a compound. */
   pattern: patternCell,
-  /** Words that `pattern` matches by accident, such as Sprung for -ung. */
+  /** Words that `pattern` matches by accident, such as Sprung for -ung or `die gang`. */
   exclusion: patternCell,
   /** The lemmas that the rule is limited to. An article selects a homonym: `die Kiefer`. */
   members: createListCell(textCell),
   features: createListCell(createEnumCell(NOUN_FEATURES)),
   /** The endings that the rule's title names. */
   endings: createListCell(textCell),
+  /** This rule does not apply to a noun that one of these rules applies to. */
+  overridden_by: createListCell(textCell),
 });
 
 export type ArticleRule = z.infer<typeof articleRuleSchema>;

@@ -18,17 +18,22 @@ export interface NounRuleMatches {
   matches: RuleMatch[];
 }
 
-function isMember({ grammar: { lemma, genders } }: RuleNoun, members: string[]): boolean {
-  const namesWithArticle = genders.map((gender) => `${ARTICLE_BY_GENDER[gender]} ${lemma}`);
-  return [lemma, ...namesWithArticle].some((name) => members.includes(name));
+/** Returns `word` alone and after each article of the noun, which tells homonyms apart. */
+function listNames(word: string, { grammar: { genders } }: RuleNoun): string[] {
+  return [word, ...genders.map((gender) => `${ARTICLE_BY_GENDER[gender]} ${word}`)];
+}
+
+function isMember(noun: RuleNoun, members: string[]): boolean {
+  return listNames(noun.grammar.lemma, noun).some((name) => members.includes(name));
 }
 
 function matchesPattern(noun: RuleNoun, rule: ArticleRule, pattern: RegExp): boolean {
-  const word = (noun.compoundHead ?? noun.grammar.lemma).toLowerCase();
-  // An adjectival noun's -e is an inflection, and a monosyllable has no suffix.
-  if (noun.grammar.declension === 'adjectival') return false;
+  const { lemma, declension } = noun.grammar;
+  const word = (noun.compoundHead ?? lemma).toLowerCase();
+  // An adjectival noun's -e is an inflection. An acronym and a monosyllable have no suffix.
+  if (declension === 'adjectival' || lemma === lemma.toUpperCase()) return false;
   if (rule.kind === 'ending' && !hasSeveralSyllables(word)) return false;
-  return pattern.test(word) && !rule.exclusion?.test(word);
+  return pattern.test(word) && !listNames(word, noun).some((name) => rule.exclusion?.test(name));
 }
 
 function appliesToNoun(rule: ArticleRule, noun: RuleNoun): boolean {
@@ -37,6 +42,13 @@ function appliesToNoun(rule: ArticleRule, noun: RuleNoun): boolean {
     rule.features.every((feature) => hasFeature(noun, feature)) &&
     (rule.members.length === 0 || isMember(noun, rule.members)) &&
     (rule.pattern === null || matchesPattern(noun, rule, rule.pattern))
+  );
+}
+
+function listApplicableRules(noun: RuleNoun, rules: ArticleRule[]): ArticleRule[] {
+  const candidates = rules.filter((rule) => appliesToNoun(rule, noun));
+  return candidates.filter(
+    (rule) => !candidates.some((other) => rule.overridden_by.includes(other.slug)),
   );
 }
 
@@ -65,13 +77,11 @@ export function matchArticleRules(
     const { genders, isPluralOnly, takesNoArticle } = noun.grammar;
     if (isPluralOnly || takesNoArticle) continue;
     const headGenders = gendersByLemma.get(noun.compoundHead ?? '') ?? genders;
-    const matches = rules
-      .filter((rule) => appliesToNoun(rule, noun))
-      .map((rule) => {
-        const expectedGenders = rule.gender === null ? headGenders : [rule.gender];
-        const isException = !genders.some((gender) => expectedGenders.includes(gender));
-        return { slug: rule.slug, isException, ending: findEnding(rule, noun) };
-      });
+    const matches = listApplicableRules(noun, rules).map((rule) => {
+      const expectedGenders = rule.gender === null ? headGenders : [rule.gender];
+      const isException = !genders.some((gender) => expectedGenders.includes(gender));
+      return { slug: rule.slug, isException, ending: findEnding(rule, noun) };
+    });
     const [primary] = matches;
     if (primary) matchesById.set(noun.id, { primary, matches });
   }

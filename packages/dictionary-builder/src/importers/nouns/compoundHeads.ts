@@ -21,7 +21,6 @@ function isLongEnough(word: string): boolean {
 }
 
 function isModifier(text: string, modifiers: ReadonlySet<string>, endings: string[]): boolean {
-  if (PREFIX_PATTERN.test(text)) return false;
   return LINKING_ELEMENTS.filter((element) => text.endsWith(element))
     .map((element) => text.slice(0, text.length - element.length))
     .filter(isLongEnough)
@@ -37,7 +36,11 @@ function inflectsAlike(compound: NounParts, head: NounParts): boolean {
   return sharesGender && (sharesPlural || lacksPlural) && compound.declension === head.declension;
 }
 
-function findLongestHead(noun: NounParts, lexicon: CompoundLexicon, modifierEndings: string[]) {
+function findLongestHead(
+  noun: NounParts,
+  lexicon: CompoundLexicon,
+  acceptsModifier: (text: string) => boolean,
+): string | null {
   const word = noun.lemma.toLowerCase();
   for (let start = 2; start < word.length; start++) {
     const modifier = word.slice(0, start);
@@ -45,9 +48,10 @@ function findLongestHead(noun: NounParts, lexicon: CompoundLexicon, modifierEndi
     const headLemma = ending.charAt(0).toUpperCase() + ending.slice(1);
     if (
       isLongEnough(ending) &&
+      !PREFIX_PATTERN.test(modifier) &&
       !SUFFIX_PATTERN.test(ending) &&
       lexicon.nounsByLemma.get(headLemma)?.some((head) => inflectsAlike(noun, head)) &&
-      (modifier.endsWith('-') || isModifier(modifier, lexicon.modifiers, modifierEndings))
+      (modifier.endsWith('-') || acceptsModifier(modifier))
     ) {
       return headLemma;
     }
@@ -56,9 +60,13 @@ function findLongestHead(noun: NounParts, lexicon: CompoundLexicon, modifierEndi
 }
 
 /**
- * Returns the longest last noun that follows a known word and inflects like `noun`.
+ * Returns the longest last noun that inflects like `noun`, or null if `noun` is no compound.
  * A complete modifier wins over a shortened one: Wasser|zähler, not Wass|erzähler.
  */
 export function findCompoundHead(noun: NounParts, lexicon: CompoundLexicon): string | null {
-  return findLongestHead(noun, lexicon, ['']) ?? findLongestHead(noun, lexicon, DROPPED_ENDINGS);
+  const { modifiers } = lexicon;
+  return (
+    findLongestHead(noun, lexicon, (text) => isModifier(text, modifiers, [''])) ??
+    findLongestHead(noun, lexicon, (text) => isModifier(text, modifiers, DROPPED_ENDINGS))
+  );
 }
