@@ -35,3 +35,8 @@ function isLanguage(code: string | undefined): code is Language {
 export function findSupportedLanguage(languageTags: readonly string[]): Language {
   return languageTags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]).find(isLanguage) ?? 'en';
 }
+
+/** Returns the phone's regional variant of `language`, which decides the order of day and month. */
+export function findLocale(language: Language, languageTags: readonly string[]): string {
+  return languageTags.find((tag) => tag.split('-')[0] === language) ?? language;
+}

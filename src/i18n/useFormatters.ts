@@ -1,4 +1,6 @@
 import { useMemo } from 'react';
+import { useServices } from '../services/ServicesContext';
+import { findLocale } from './languages';
 import { useInterfaceLanguage } from './useInterfaceLanguage';
 
 export interface Formatters {
@@ -11,21 +13,22 @@ export interface Formatters {
 
 export function useFormatters(): Formatters {
   const language = useInterfaceLanguage();
-  return useMemo(
-    () => ({
+  const services = useServices();
+  return useMemo(() => {
+    const locale = findLocale(language, services.getDeviceLanguageTags());
+    return {
       formatNumber: (value) => value.toLocaleString(language),
       formatPercentage: (percentage) =>
         (percentage / 100).toLocaleString(language, { style: 'percent' }),
       formatDate: (timestampMs) =>
-        new Date(timestampMs).toLocaleDateString(language, { day: 'numeric', month: 'short' }),
+        new Date(timestampMs).toLocaleDateString(locale, { day: 'numeric', month: 'short' }),
       formatDateTime: (timestampMs) =>
-        new Date(timestampMs).toLocaleString(language, {
+        new Date(timestampMs).toLocaleString(locale, {
           day: 'numeric',
           month: 'short',
           hour: 'numeric',
           minute: '2-digit',
         }),
-    }),
-    [language],
-  );
+    };
+  }, [language, services]);
 }

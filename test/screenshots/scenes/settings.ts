@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { Scenes } from '../scene';
 
 export const settingsScenes: Scenes = {
@@ -26,10 +27,10 @@ export const settingsScenes: Scenes = {
     await speech.removeVoice();
     await app.open();
     await app.openEntry('der Apfel');
-    await app
-      .getButton(app.t('common.play', { word: 'der Apfel' }))
-      .first()
-      .click();
+
+    const playButton = app.getButton(app.t('common.play', { word: 'der Apfel' })).first();
+    await expect(playButton).not.toHaveCSS('opacity', '1');
+    await playButton.click();
     await capture('no-voice');
   },
 };
