@@ -9,9 +9,12 @@ export interface CompoundLexicon {
 const LINKING_ELEMENTS = ['', 's', 'es', 'n', 'en', 'e', 'er', 'ens'];
 /** Endings that a word loses as a modifier: Schule → Schulhof, waschen → Waschmaschine. */
 const DROPPED_ENDINGS = ['e', 'en', 'n'];
-/** These derive a noun from a prefixed verb (Besuch, Ausgang) instead of forming a compound. */
+/**
+ * These derive a noun from a prefixed verb (Besuch, Ausgang) instead of forming a compound.
+ * The optional -s rejects splits such as Her|s|teller.
+ */
 const PREFIX_PATTERN =
-  /^(ab|an|auf|aus|be|bei|dar|de|dis|durch|ein|ent|er|ex|fort|ge|her|hin|in|inter|kom|kon|miss|mit|nach|per|prä|pro|re|sub|trans|über|um|un|unter|ur|ver|vor|weg|wider|zer|zu|zurück|zusammen)$/;
+  /^(ab|an|auf|aus|be|bei|dar|de|dis|durch|ein|ent|er|ex|fort|ge|her|hin|in|inter|kom|kon|miss|mit|nach|per|prä|pro|re|sub|trans|über|um|un|unter|ur|ver|vor|weg|wider|zer|zu|zurück|zusammen)s?$/;
 /** Nouns that are spelt like a suffix. */
 const SUFFIX_PATTERN = /^(ion|ode|schaft)$/;
 const SHORT_WORDS = ['ei', 'öl'];
