@@ -4,15 +4,14 @@ import { z } from 'zod';
 
 import { createEnumCell, createListCell } from './commonColumns';
 
-const governmentItem = z
+const governmentItem: z.ZodType<Government, string> = z
   .string()
   .regex(/^(\p{Ll}+\+)?\p{Ll}+$/u, 'must be a case or preposition+case')
-  .transform((item) => item.split('+').reverse())
-  .pipe(z.tuple([createEnumCell(CASES), z.string().optional()]))
-  .transform(([grammaticalCase, preposition]): Government => ({
-    preposition: preposition ?? null,
-    grammaticalCase,
-  }));
+  .transform((item) => {
+    const [grammaticalCase = '', preposition] = item.split('+').reverse();
+    return { preposition: preposition ?? null, grammaticalCase };
+  })
+  .pipe(z.object({ preposition: z.string().nullable(), grammaticalCase: createEnumCell(CASES) }));
 
 /** A list such as `dative|auf+accusative`. */
 export const governmentCell = createListCell(governmentItem);

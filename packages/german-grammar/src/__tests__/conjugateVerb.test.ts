@@ -152,6 +152,12 @@ describe('conjugateVerb', () => {
     expect(formatCells(verb, ['present.ich', 'perfect.ich'])).toBe(expectedForms);
   });
 
+  it('puts the auxiliary before an infinitive that replaces the participle', () => {
+    expect(formatCells('sich scheiden lassen', ['perfect.er', 'future2.er'])).toBe(
+      'er hat sich scheiden lassen, er wird sich haben scheiden lassen',
+    );
+  });
+
   it('lists both auxiliaries, the preferred one first', () => {
     expect(conjugateVerb(VERBS.fahren)['perfect.er']).toEqual([
       'er ist gefahren',

@@ -81,6 +81,10 @@ export const VERBS = {
     complement: 'Mühe',
     reflexiveCase: 'dative',
   }),
+  'sich scheiden lassen': createVerb('lassen lässt ließ ließe lassen', {
+    complement: 'scheiden',
+    reflexiveCase: 'accusative',
+  }),
   'sich vorstellen': createVerb(STELLEN, { particle: 'vor', reflexiveCase: 'dative' }),
   treten: createVerb('treten tritt trat träte getreten'),
   tun: createVerb('tun tut tat täte getan'),

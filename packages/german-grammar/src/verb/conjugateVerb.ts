@@ -12,6 +12,7 @@ import {
   markParticiple1,
   markParticiples2,
   markZuInfinitive,
+  type Constituent,
 } from './clauseParts';
 import {
   IMPERATIVE_PERSONS,
@@ -45,18 +46,28 @@ const TENSE_STRUCTURES: Record<VerbTense, [Construction, SimpleTense]> = {
   subjunctive2Future2: ['futurePerfect', 'subjunctive2'],
 };
 
-/** The two ends of a main clause's verb bracket. */
-type VerbBracket = [finiteWord: MarkedForm | string, finalWords: MarkedForm | string | null];
+/** The finite word of a main clause, and the words that follow the reflexive pronoun. */
+type VerbBracket = [finiteWord: Constituent, ...finalWords: Constituent[]];
 
 type BracketLister = (tense: SimpleTense, person: Person) => VerbBracket[];
 
+/**
+ * Includes the complement. The auxiliary precedes an infinitive that stands in for the participle:
+ * `Rad gefahren sein`, but `haben warten lassen`.
+ */
 function markPerfectInfinitives(parts: VerbParts): MarkedForm[] {
-  return parts.auxiliaries.flatMap((auxiliary) =>
-    markParticiples2(parts).map((participle) => joinConstituents(participle, auxiliary)),
+  const { auxiliaries, baseInfinitive, complement, participle2 } = parts;
+  return auxiliaries.flatMap((auxiliary) =>
+    markParticiples2(parts).map((participle, index) =>
+      baseInfinitive === 'lassen' && participle2[index] === baseInfinitive
+        ? joinConstituents(auxiliary, complement, participle)
+        : joinConstituents(complement, participle, auxiliary),
+    ),
   );
 }
 
 function createBracketListers(parts: VerbParts): Record<Construction, BracketLister> {
+  const { auxiliaries, complement } = parts;
   const simpleTenses = conjugateSimpleTenses(parts);
   const infinitive = markInfinitive(parts);
   const participles = markParticiples2(parts);
@@ -65,16 +76,20 @@ function createBracketListers(parts: VerbParts): Record<Construction, BracketLis
     simple: (tense, person) =>
       simpleTenses[tense][person].map((word) => [
         markFiniteWord(parts, word),
+        complement,
         getDetachedParticle(parts),
       ]),
     perfect: (tense, person) =>
-      parts.auxiliaries.flatMap((auxiliary) =>
+      auxiliaries.flatMap((auxiliary) =>
         participles.map((participle): VerbBracket => [
           getAuxiliaryForm(auxiliary, tense, person),
+          complement,
           participle,
         ]),
       ),
-    future: (tense, person) => [[getAuxiliaryForm('werden', tense, person), infinitive]],
+    future: (tense, person) => [
+      [getAuxiliaryForm('werden', tense, person), complement, infinitive],
+    ],
     futurePerfect: (tense, person) =>
       perfectInfinitives.map((words) => [getAuxiliaryForm('werden', tense, person), words]),
   };
@@ -89,9 +104,9 @@ function markTenses(parts: VerbParts): MarkedForms {
       const subject = createSegments(`${getSubject(parts, person)} `, 'subject');
       const pronoun = getReflexivePronoun(parts, person);
       forms[`${tense}.${person}`] = bracketListers[construction](finiteTense, person).map(
-        ([finiteWord, finalWords]) => [
+        ([finiteWord, ...finalWords]) => [
           ...subject,
-          ...joinConstituents(finiteWord, pronoun, parts.complement, finalWords),
+          ...joinConstituents(finiteWord, pronoun, ...finalWords),
         ],
       );
     }
@@ -121,13 +136,13 @@ function markImperative(parts: VerbParts): MarkedForms {
 }
 
 function markNonFiniteForms(parts: VerbParts): Record<NonFiniteKey, MarkedForm[]> {
-  const completePhrase = (words: MarkedForm) =>
-    joinConstituents(getReflexivePronoun(parts, 'er'), parts.complement, words);
+  const pronoun = getReflexivePronoun(parts, 'er');
+  const completePhrase = (words: MarkedForm) => joinConstituents(pronoun, parts.complement, words);
   return {
     participle1: [completePhrase(markParticiple1(parts))],
     participle2: markParticiples2(parts).map((word) => joinConstituents(parts.complement, word)),
     infinitive1: [completePhrase(markInfinitive(parts))],
-    infinitive2: markPerfectInfinitives(parts).map(completePhrase),
+    infinitive2: markPerfectInfinitives(parts).map((words) => joinConstituents(pronoun, words)),
     zuInfinitive: [completePhrase(markZuInfinitive(parts))],
   };
 }
