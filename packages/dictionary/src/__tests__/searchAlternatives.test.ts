@@ -18,6 +18,13 @@ describe('suggestions', () => {
     expect(listLemmas((await search(query, language)).suggestions)).toEqual([expectedLemma]);
   });
 
+  it('accompany a match that is only a substring', async () => {
+    expect(await search('Ohnung')).toMatchObject({
+      results: [{ lemma: 'Wohnung' }],
+      suggestions: [{ lemma: 'Wohnung' }],
+    });
+  });
+
   it('are empty when nothing is close', async () => {
     expect((await search('qwertz')).suggestions).toEqual([]);
   });

@@ -109,11 +109,12 @@ describe('for any query', () => {
   });
 
   it('a search with results takes at most four statements', async () => {
+    const filterSets = fc.constantFrom<SearchFilters>({}, { cefr: 'A1' });
     await fc.assert(
-      fc.asyncProperty(letters, language, async (text, queryLanguage) => {
+      fc.asyncProperty(letters, language, filterSets, async (text, queryLanguage, filters) => {
         const query = jest.fn(database.query) as typeof database.query & jest.Mock;
         const countedSearch = createSearch({ ...database, query });
-        const { results } = await countedSearch(text, queryLanguage, { filters: { cefr: 'A1' } });
+        const { results } = await countedSearch(text, queryLanguage, { filters });
         fc.pre(results.length > 0);
         expect(query.mock.calls.length).toBeLessThanOrEqual(4);
       }),

@@ -87,9 +87,11 @@ function listFormSelects(key: string, filter: SqlFragment): SqlFragment[] {
 /** Finds the entries with the fewest edits between a key of theirs and the query. */
 export async function findSuggestions(
   database: Database,
-  { language, core: { key } }: ParsedQuery,
+  { language, core, whole }: ParsedQuery,
   filters: SearchFilters,
 ): Promise<Suggestion[]> {
+  // A German phrase keeps its article in the lemma: die Daumen drücken.
+  const { key } = language === 'de' && core.key.includes(' ') ? whole : core;
   if (key.length < MIN_KEY_LENGTH || key.length > MAX_KEY_LENGTH) {
     return [];
   }

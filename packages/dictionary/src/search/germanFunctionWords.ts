@@ -13,7 +13,8 @@ const REFLEXIVE_PRONOUNS = createWordSet('sich mich dich uns euch mir dir');
 const OTHER_FILLERS = createWordSet('ihn ihm ihnen nicht etwas jemanden jemandem');
 /** `zu` in front of an infinitive, `am` in front of a superlative or a noun. */
 const MARKERS = createWordSet('zu am');
-const AUXILIARIES = createWordSet(`sein bin bist ist sind seid war warst waren wart sei seist seien
+const AUXILIARIES =
+  createWordSet(`sein bin bist ist sind seid war warst waren wart sei seist seien seiest seiet
   ware warest waret waere waeren haben habe hab hast hat habt hatte hattest hatten hattet haette
   haettest haetten haettet habest habet werden werde wirst wird werdet werdest wurde wurdest wurden
   wurdet wuerde wuerdest wuerden wuerdet worden`);

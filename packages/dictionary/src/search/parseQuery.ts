@@ -93,14 +93,18 @@ function interpretGerman(whole: Reading): Interpretation {
     .split(' ')
     .map((word) => createGermanReading(word.replace(OUTER_PUNCTUATION, '')))
     .filter((word) => word.key !== '');
-  const phrase = removeLeadingDeterminers(removeWords(words, isFiller));
-  const coreWords = removeLeadingDeterminers(removeWords(phrase, isAuxiliary));
+  const clause = removeWords(words, isFiller);
+  const phrase = removeLeadingDeterminers(clause);
+  const predicate = removeWords(clause, isAuxiliary);
+  const coreWords = removeLeadingDeterminers(predicate);
+  // The last verb may be an auxiliary by spelling only: würde Mitleid haben.
+  const complement = isAuxiliary(clause[0]?.key ?? '') ? clause.slice(1) : clause;
   const core = joinReadings(coreWords);
   // A separable verb encloses the rest of its clause: rufe morgen an.
   const enclosingWords = phrase.length > 2 ? [...phrase.slice(0, 1), ...phrase.slice(-1)] : phrase;
   return {
     core,
-    readings: [joinReadings(phrase), core, joinReadings(enclosingWords)],
+    readings: [clause, phrase, complement, predicate, coreWords, enclosingWords].map(joinReadings),
     wordReadings: coreWords.length > 1 ? coreWords.slice(0, MAX_WORD_READING_COUNT) : [],
     expectedFacets: listExpectedFacets(words, core),
   };

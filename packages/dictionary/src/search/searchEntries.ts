@@ -20,6 +20,7 @@ import {
 } from './types';
 
 const MAX_SECTION_RESULT_COUNT = 20;
+const MAX_INCIDENTAL_MATCH_COUNT = 10;
 
 const EMPTY_RESPONSE: SearchResponse = {
   results: [],
@@ -88,13 +89,23 @@ async function findMatches(
   };
 }
 
+/** True for a match that a typo or an unknown compound can produce by chance. */
+function isIncidentalMatch({ row, query }: RankedMatch): boolean {
+  return row.tier === 'substring' || query.wordReadings.some(({ key }) => key === row.key);
+}
+
 async function findAlternatives(
   database: Database,
   query: ParsedQuery,
   request: Required<SearchRequest>,
   { results, sections, hasHiddenMatches }: Matches,
 ): Promise<Alternatives> {
-  if (results.length > 0 || hasHiddenMatches) {
+  const hasOnlyIncidentalMatches =
+    !hasFilters(request.filters) &&
+    results.length <= MAX_INCIDENTAL_MATCH_COUNT &&
+    results.every(isIncidentalMatch) &&
+    query.language === 'de';
+  if (hasHiddenMatches || (results.length > 0 && !hasOnlyIncidentalMatches)) {
     return { suggestions: [], split: null };
   }
   const suggestions = await findSuggestions(database, query, request.filters);

@@ -14,6 +14,7 @@ const MAX_PART_LENGTH = 24;
 // A split's cost is the sum of its parts' negative log probabilities, in hundredths of a Zipf unit.
 const MAX_FREQUENCY = 900;
 const LINKING_ELEMENT_COST = 40;
+const UNUSUAL_LINKING_COST = 120;
 const MISSING_UMLAUT_COST = 150;
 const MODIFIER_COSTS = { noun: 0, plural: 60, nounStem: 70, verbStem: 70, other: 100 };
 const HEAD_COSTS: Partial<Record<CompoundRole, number>> = { noun: 0, plural: 120 };
@@ -84,6 +85,15 @@ function listLinkingElements(row: PartRow, followingLetters: string): string[] {
   return ['', ...elements];
 }
 
+/** -ns- is rare, and so are -e- and -er- unless the plural has them: Heldersatz is not Held-er-Satz. */
+function getLinkingCost(row: PartRow, linkingElement: string, rows: PartRow[]): number {
+  const isUnusual =
+    row.role === 'noun' &&
+    /^(?:er?|e?ns)$/.test(linkingElement) &&
+    !rows.some(({ rank, key }) => rank === row.rank && key === row.key + linkingElement);
+  return (linkingElement ? LINKING_ELEMENT_COST : 0) + (isUnusual ? UNUSUAL_LINKING_COST : 0);
+}
+
 function getRoleCost(row: PartRow, isHead: boolean, word: string): number {
   if (!isHead) {
     return MODIFIER_COSTS[row.role];
@@ -112,7 +122,7 @@ function findCheapestSplit(word: string, rows: PartRow[]): Split | undefined {
         getRoleCost(row, isHead, word) +
         (isMisspelled ? MISSING_UMLAUT_COST : 0);
       for (const linkingElement of listLinkingElements(row, letters.slice(end, -1))) {
-        const cost = precedingSplit.cost + partCost + (linkingElement ? LINKING_ELEMENT_COST : 0);
+        const cost = precedingSplit.cost + partCost + getLinkingCost(row, linkingElement, rows);
         if (cost < (splitsByEnd.get(end + linkingElement.length)?.cost ?? Infinity)) {
           const parts = [...precedingSplit.parts, { rank: row.rank, offset, text, linkingElement }];
           splitsByEnd.set(end + linkingElement.length, { cost, parts });

@@ -71,7 +71,7 @@ export interface SearchResponse {
   results: SearchResult[];
   /** Matches in German or the translation language; filled if the requested language has none. */
   otherLanguageSections: SearchSection[];
-  /** Entries whose spelling is close to a query that matched nothing. */
+  /** Entries whose spelling is close to a query that matched nothing, or only by chance. */
   suggestions: SearchResult[];
   compound: CompoundSplit | null;
   /** True when the filters exclude an entry that matches the query. */
