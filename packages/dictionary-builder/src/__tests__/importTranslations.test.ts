@@ -24,6 +24,7 @@ function createEntry(fields: Partial<TargetEntry> = {}): TargetEntry {
     partOfSpeech: 'n',
     genders: ['f'],
     english: ['pine'],
+    isNationality: false,
     isAmbiguous: false,
     ...fields,
   };
@@ -42,6 +43,11 @@ describe('cleanTranslation', () => {
     expect(
       cleanTranslation('Zoug', 'fr', createEntry({ lemma: 'Zug', english: ['train'] })),
     ).toBeNull();
+  });
+
+  it('writes a Russian nationality in lower case', () => {
+    const entry = createEntry({ english: ['American woman'], isNationality: true });
+    expect(cleanTranslation('Американка', 'ru', entry)).toBe('американка');
   });
 
   it('rejects a noun for a verb', () => {

@@ -5,6 +5,7 @@ import type { TargetEntry } from './targetEntries';
 export type ImportedLanguage = Exclude<Language, 'en' | 'de'>;
 
 const MAX_WORD_COUNT = 4;
+const LOWER_CASE_NATIONALITY_LANGUAGES: ImportedLanguage[] = ['es', 'it', 'pt', 'ro', 'ru', 'uk'];
 
 const ALPHABETS: Record<ImportedLanguage, RegExp> = {
   fr: /^[a-zàâæçéèêëîïôœùûü’ -]+$/i,
@@ -86,7 +87,8 @@ export function cleanTranslation(
   ) {
     return null;
   }
-  return word;
+  const isLowerCase = entry.isNationality && LOWER_CASE_NATIONALITY_LANGUAGES.includes(language);
+  return isLowerCase ? word.toLowerCase() : word;
 }
 
 export function cleanTranslations(

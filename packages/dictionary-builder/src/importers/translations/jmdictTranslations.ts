@@ -25,7 +25,6 @@ const PART_OF_SPEECH_PATTERNS: [PartOfSpeech, RegExp][] = [
 ];
 const RESTRICTED_USAGE_PATTERN =
   /Note: .*(archai|obsolete|obscure|rare|slang|vulgar|derogatory|sensitive|honorific|humble|abbreviation|colloquial)/;
-const MAX_COMMON_GLOSS_INDEX = 1;
 
 function selectSpelling(headline: string, isUsuallyKana: boolean): string {
   const spellings = headline.replace(/\/[^/]*\/|\[\w+\]|\([^)]*\)/g, '').split(',');
@@ -66,8 +65,8 @@ export function indexJmdict(entryTexts: readonly string[]): JmdictIndex {
 }
 
 /**
- * Returns the best Japanese word, if any: one that `confirmedWords` holds, else a common word whose
- * leading gloss is the lemma, else the only word of the source that means just this.
+ * Returns the best Japanese word, if any: one that `confirmedWords` holds, else one whose first gloss
+ * is the lemma and that either has a priority tag, or has one sense and is in `vocabulary`.
  */
 export function selectJmdictTranslations(
   entry: TargetEntry,
@@ -92,12 +91,12 @@ export function selectJmdictTranslations(
   }
   const getZipf = ({ japanese }: JmdictGloss) => vocabulary.get(japanese) ?? 0;
   return glosses
-    .filter(({ isCommon, glossIndex, hasOneSense }) =>
-      isCommon
-        ? glossIndex <= MAX_COMMON_GLOSS_INDEX
-        : glossIndex === 0 && hasOneSense && glosses.length === 1,
+    .filter((gloss) => gloss.glossIndex === 0)
+    .filter((gloss) => gloss.isCommon || (gloss.hasOneSense && getZipf(gloss) > 0))
+    .sort(
+      (left, right) =>
+        Number(right.isCommon) - Number(left.isCommon) || getZipf(right) - getZipf(left),
     )
-    .sort((left, right) => left.glossIndex - right.glossIndex || getZipf(right) - getZipf(left))
     .slice(0, 1)
     .map(({ japanese }) => japanese);
 }

@@ -18,6 +18,7 @@ export interface TargetEntry {
   partOfSpeech: PartOfSpeech;
   genders: readonly Gender[];
   english: readonly string[];
+  isNationality: boolean;
   /** True if another entry has the same lemma and part of speech, and no gender tells them apart. */
   isAmbiguous: boolean;
 }
@@ -35,7 +36,7 @@ function createTarget(
   partOfSpeech: PartOfSpeech,
   genders: readonly Gender[] = [],
 ): TargetEntry {
-  return { id, lemma, english, partOfSpeech, genders, isAmbiguous: false };
+  return { id, lemma, english, partOfSpeech, genders, isNationality: false, isAmbiguous: false };
 }
 
 function canShareGender(left: TargetEntry, right: TargetEntry): boolean {
@@ -58,9 +59,10 @@ export function markAmbiguousEntries(entries: readonly TargetEntry[]): TargetEnt
 export function readTargetEntries(contentDirectory: string): TargetEntry[] {
   const resolvePath = (name: string) => path.join(contentDirectory, name);
   return markAmbiguousEntries([
-    ...readTsvDirectory(resolvePath('nouns'), nounRowSchema).map(({ row }) =>
-      createTarget(row, 'n', row.grammar.genders),
-    ),
+    ...readTsvDirectory(resolvePath('nouns'), nounRowSchema).map(({ row }) => ({
+      ...createTarget(row, 'n', row.grammar.genders),
+      isNationality: row.categories.includes('nationalities'),
+    })),
     ...readTsvDirectory(resolvePath('verbs'), verbRowSchema).map(({ row }) =>
       createTarget(row, 'v'),
     ),

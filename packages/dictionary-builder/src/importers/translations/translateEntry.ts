@@ -19,6 +19,9 @@ export interface ImportedTranslation {
   origin: 'wikdict' | 'jmdict' | 'omw';
 }
 
+/** Among more synonyms, the most frequent one is often frequent in another sense (先生 for Gemahl). */
+const MAX_OMW_CANDIDATE_COUNT = 2;
+
 /** Takes the bilingual dictionary's words if it has any, else the best word of `synsets`. */
 export function translateEntry(
   entry: TargetEntry,
@@ -36,7 +39,7 @@ export function translateEntry(
     candidates.push({ words, origin: 'jmdict' });
   }
   const needsInfinitiveMarker = language === 'ro' && entry.partOfSpeech === 'v';
-  const words = omwWords
+  const words = (omwWords.length <= MAX_OMW_CANDIDATE_COUNT ? omwWords : [])
     .slice(0, 1)
     .map((word) => (needsInfinitiveMarker ? word.replace(/^(a )?/, 'a ') : word));
   candidates.push({ words, origin: 'omw' });
