@@ -22,6 +22,11 @@ describe('proposeAdjectiveForms', () => {
     ['spannend', 'spannendst'],
     ['lächelnd', 'lächelndst'],
     ['gebildet', 'gebildetst'],
+    ['preiswert', 'preiswertest'],
+    ['gefeiert', 'gefeiertst'],
+    ['interessiert', 'interessiertest'],
+    ['träge', 'trägst'],
+    ['müde', 'müdest'],
     ['konkret', 'konkretest'],
     ['dunkel', 'dunkelst'],
   ])('gives %s the superlative stem %s', (lemma, expectedSuperlative) => {

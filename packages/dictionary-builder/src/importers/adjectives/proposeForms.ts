@@ -50,9 +50,15 @@ const MIN_MODIFIER_LENGTH = 2;
 /** Unstressed -el, and -er after a diphthong or in a loanword, lose their e before an ending. */
 const ELIDED_VOWEL_PATTERN = /(?<=[bcdgkpt])(?<!fid)e(?=l$)|(?<=[ae]u|integ|makab|illust)e(?=r$)/;
 
-/** Participles in unstressed -end or -et take -st although they end in a dental. */
-const UNSTRESSED_DENTAL_PATTERN =
-  /[aeiouäöü].*e[lr]?nd$|([dt]|[^aeiouäöülrhmn][mn]|ch[mn])et$|[aeiouäöü].*[^aeiouäöü](e[lr]|ig)t$/;
+/** Participles with an unstressed last syllable take -st although they end in a dental. */
+const UNSTRESSED_SYLLABLE_PATTERNS = [
+  /[aeiouäöü].*e[lr]?nd$/,
+  /([dt]|[^aeiouäöülrhmn][mn]|ch[mn])et$/,
+  /([aeiouäöü].*[^aeiouäöü]|[ae]u|ei)(el|er|ig|lich)t$/,
+];
+
+/** Last syllables that are spelled like unstressed ones but carry stress. */
+const STRESSED_SYLLABLE_PATTERN = /(wert|alert|horrend|stupend|^(un)?stet)$/;
 
 function proposeStem(lemma: string): string {
   return lemma.replace(/hoch$/, 'hoh').replace(/e$/, '').replace(ELIDED_VOWEL_PATTERN, '');
@@ -75,7 +81,10 @@ function listSuperlativeEndings(lemma: string): string[] {
   if (/[aeiouyäöü].*isch$/.test(lemma) && !lemma.endsWith('frisch')) {
     return ['st'];
   }
-  if (UNSTRESSED_DENTAL_PATTERN.test(lemma)) {
+  if (
+    !STRESSED_SYLLABLE_PATTERN.test(lemma) &&
+    UNSTRESSED_SYLLABLE_PATTERNS.some((pattern) => pattern.test(lemma))
+  ) {
     return ['st'];
   }
   if (/([dtsßxz]|sch|sk)$/.test(lemma)) {
@@ -90,9 +99,10 @@ function listSuperlativeEndings(lemma: string): string[] {
 /** Proposes the forms that `lemma` has if it is comparable. A review decides whether it is. */
 export function proposeAdjectiveForms(lemma: string): AdjectiveForms {
   const stem = proposeStem(lemma);
+  const superlativeBase = lemma.replace(/e$/, '');
   const regularComparison = {
     comparatives: [`${stem}er`],
-    superlatives: listSuperlativeEndings(lemma).map((ending) => lemma + ending),
+    superlatives: listSuperlativeEndings(superlativeBase).map((ending) => superlativeBase + ending),
   };
   return { stem, ...(findIrregularComparison(lemma) ?? regularComparison) };
 }
