@@ -1,4 +1,5 @@
 import {
+  appendDentalEnding,
   conjugateVerbMarked,
   formatVerbLemma,
   getConjugationClass,
@@ -66,5 +67,16 @@ describe('listVerbSearchForms', () => {
     const searchForms = listVerbSearchForms(VERBS.lernen);
 
     expect(searchForms.filter(({ form }) => form === 'lernte')).toHaveLength(1);
+  });
+});
+
+describe('appendDentalEnding', () => {
+  it.each([
+    ['qualm', 'qualmt'],
+    ['öffn', 'öffnet'],
+    ['vervollkommn', 'vervollkommnet'],
+    ['verwitw', 'verwitwet'],
+  ])('extends %s to %s', (stem, expectedForm) => {
+    expect(appendDentalEnding(stem)).toBe(expectedForm);
   });
 });

@@ -6,7 +6,7 @@ export function getVerbStem(infinitive: string): string {
 
 /** True if an -e- separates `stem` from the endings -st and -t: arbeitest, atmet, rechnet. */
 export function needsLinkingE(stem: string): boolean {
-  return /([dt]|(ch|[bdfgkpstzß])[mn])$/.test(stem);
+  return /([dt]|(ch|[bdfgkpstzß])[mn]|mn|tw)$/.test(stem);
 }
 
 /** The stem with the ending -t: `macht`, `arbeitet`. */
