@@ -5,19 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { useSetting } from '../hooks/useSettings';
 import type { AppNavigation } from '../navigation/types';
-import { createStyles, fontSizes, spacing } from '../theme';
+import { createStyles, spacing } from '../theme';
 import { formatHeadword } from '../utils/articles';
 import { removeGermanMarkup } from '../utils/germanMarkup';
+import { mapRangeToHyphenated } from '../utils/softHyphens';
 import { EntryBadge } from './Badge';
-import { useHeadwordSize } from './HeadwordText';
 import { HighlightedText } from './HighlightedText';
 import { EnglishMark } from './LocalizedContent';
 import { RichText } from './RichText';
 import { Tag } from './Tag';
 import { Text } from './Text';
-
-/** The screen and row padding, the badge and the tag. */
-const WIDTH_BESIDE_LEMMA = 150;
 
 interface RowPressableProps extends Pick<
   PressableProps,
@@ -58,7 +55,6 @@ export function EntryRow({
   const styles = useStyles();
   const navigation = useNavigation<AppNavigation>();
   const translationLanguage = useSetting('translationLanguage');
-  const lemmaSize = useHeadwordSize(entry.lemma, WIDTH_BESIDE_LEMMA, fontSizes.lemma);
   const translation = matchedTranslation ?? entry.translation;
   const wordType = t(
     entry.isPluralOnly ? 'common.pluralOnly' : `common.wordTypes.${entry.wordType}`,
@@ -88,10 +84,13 @@ export function EntryRow({
           <EntryBadge entry={entry} />
           <View style={styles.main}>
             <HighlightedText
-              text={entry.lemma}
-              range={lemmaRange}
+              text={entry.hyphenatedLemma}
+              range={lemmaRange && mapRangeToHyphenated(entry.hyphenatedLemma, lemmaRange)}
               typeface="serif"
-              size={lemmaSize}
+              size="lemma"
+              android_hyphenationFrequency={
+                entry.hyphenatedLemma === entry.lemma ? 'none' : 'normal'
+              }
               language="de"
               weight={lemmaRange ? 'regular' : 'medium'}
             />

@@ -10,7 +10,7 @@ export const SENSE_SEPARATOR = '|';
 export const DICTIONARY_SCHEMA = `
 CREATE TABLE entries (
   id INTEGER PRIMARY KEY, rank INTEGER NOT NULL, facets INTEGER NOT NULL, lemma TEXT NOT NULL,
-  genders TEXT NOT NULL, sort_key INTEGER NOT NULL, english TEXT NOT NULL
+  genders TEXT NOT NULL, sort_key INTEGER NOT NULL, english TEXT NOT NULL, hyphenated_lemma TEXT
 );
 CREATE INDEX entries_by_rank ON entries (rank, facets);
 CREATE TABLE entry_details (

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollContent } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
-import { CompoundCard } from './CompoundCard';
-import { OtherLanguageSections, ResultSection } from './ResultSections';
+import { Alternatives, hasAlternatives } from './Alternatives';
 import { hasFilters, type Search } from './useSearch';
 
 export interface ClearActions {
@@ -18,17 +17,11 @@ export function NoDirectResults({
   onClearQuery,
 }: ClearActions & { search: Search }): ReactElement {
   const { t } = useTranslation();
-  const { otherLanguageSections, compound, suggestions, hasHiddenMatches } = search;
-  const hasAlternatives =
-    otherLanguageSections.length > 0 || compound !== null || suggestions.length > 0;
+  const { hasHiddenMatches } = search;
   return (
     <ScrollContent>
-      <OtherLanguageSections sections={otherLanguageSections} />
-      {suggestions.length > 0 && (
-        <ResultSection title={t('search.didYouMean')} results={suggestions} />
-      )}
-      {compound && <CompoundCard compound={compound} />}
-      {(hasHiddenMatches || !hasAlternatives) && (
+      <Alternatives search={search} />
+      {(hasHiddenMatches || !hasAlternatives(search)) && (
         <StateView
           icon={hasHiddenMatches ? 'funnel' : 'search-x'}
           title={t('search.noResultsTitle')}

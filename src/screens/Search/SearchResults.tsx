@@ -8,8 +8,9 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { spacing } from '../../theme';
+import { Alternatives, hasAlternatives } from './Alternatives';
 import { NoDirectResults, type ClearActions } from './NoDirectResults';
-import { OtherLanguageSections } from './ResultSections';
+
 import { SearchResultRow } from './SearchResultRow';
 import type { Search } from './useSearch';
 
@@ -23,19 +24,21 @@ export function SearchResults({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search]);
 
-  if (search.results.length === 0) {
+  const firstMatch = search.results[0]?.match;
+  if (!firstMatch) {
     return <NoDirectResults search={search} {...clearActions} />;
   }
+  const resultLanguage = firstMatch.kind === 'translation' ? firstMatch.language : 'de';
   return (
     <CardList
       ref={listRef}
       items={search.results}
       renderRow={(result) => <SearchResultRow result={result} />}
       ListHeaderComponent={
-        search.otherLanguageSections.length > 0 ? (
+        hasAlternatives(search) ? (
           <View style={styles.header}>
-            <OtherLanguageSections sections={search.otherLanguageSections} />
-            <Section title={t('search.foundIn', { language: LANGUAGE_NAMES.en })} />
+            <Alternatives search={search} />
+            <Section title={t('search.foundIn', { language: LANGUAGE_NAMES[resultLanguage] })} />
           </View>
         ) : null
       }

@@ -2,6 +2,7 @@ import { removeReflexivePronoun, type Annotations } from '@wortfarbe/dictionary'
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { Content } from '../content/readContent';
+import { hyphenateLemma } from './hyphenateLemma';
 import type { RankedEntry } from './rankEntries';
 import { createLookupTable, createRowWriter } from './rowWriter';
 
@@ -25,7 +26,16 @@ export function writeEntries(
   sortAlphabetically(entries).forEach((entry, sortKey) => {
     const { id, rank, facets, lemma, ipa, grammar, english } = entry;
     const genders = entry.wordType === 'noun' ? entry.grammar.genders.join('') : '';
-    writeEntry(id, rank, facets, lemma, genders, sortKey, english[0] ?? null);
+    writeEntry(
+      id,
+      rank,
+      facets,
+      lemma,
+      genders,
+      sortKey,
+      english[0] ?? null,
+      hyphenateLemma(lemma),
+    );
     const fieldsId = getFieldsId(JSON.stringify(Object.keys(grammar)));
     writeDetails(
       id,

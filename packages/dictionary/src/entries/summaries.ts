@@ -12,6 +12,7 @@ export interface SummaryRow {
   rank: number;
   facets: number;
   lemma: string;
+  hyphenatedLemma: string | null;
   /** One letter per gender, preferred first. */
   genders: string;
   sortKey: number;
@@ -27,7 +28,7 @@ export function createSummaryColumns(language: Language): SqlFragment {
       ? sql`NULL`
       : sql`(SELECT text FROM translations WHERE language = ${language} AND rank = entries.rank)`;
   return sql`entries.id AS id, rank, facets, lemma, genders, sort_key AS sortKey, english,
-    ${senses} AS senses`;
+    hyphenated_lemma AS hyphenatedLemma, ${senses} AS senses`;
 }
 
 export function getQuizEligibility(facets: number): QuizEligibility {
@@ -69,6 +70,7 @@ export function createSummary(row: SummaryRow, language: Language): EntrySummary
   return {
     id: row.id,
     lemma: row.lemma,
+    hyphenatedLemma: row.hyphenatedLemma ?? row.lemma,
     wordType,
     cefr,
     genders: [...row.genders] as Gender[],

@@ -9,6 +9,8 @@ export type QuizEligibility = 'always' | 'whenStarred' | 'never';
 export interface EntrySummary {
   id: number;
   lemma: string;
+  /** The lemma with soft hyphens in its long words. */
+  hyphenatedLemma: string;
   wordType: WordType;
   cefr: CefrLevel;
   /** Preferred first. Empty for plural-only nouns and for other word types. */
