@@ -1,4 +1,4 @@
-import { listGermanKeys, removeReflexivePronoun } from '@wortfarbe/dictionary';
+import { foldText, removeReflexivePronoun } from '@wortfarbe/dictionary';
 import { listSearchForms, type SearchForm } from '@wortfarbe/german-grammar';
 import type { Database as Connection } from 'better-sqlite3';
 
@@ -19,9 +19,8 @@ export function writeForms(connection: Connection, entries: readonly RankedEntry
   const getFormKeyId = createLookupTable(connection, 'form_keys');
   for (const entry of entries) {
     for (const { form, formKey } of listIndexedForms(entry)) {
-      for (const key of listGermanKeys(form)) {
-        writeForm(key, entry.rank, getFormKeyId(formKey), form === key ? '' : form);
-      }
+      const key = foldText(form);
+      writeForm(key, entry.rank, getFormKeyId(formKey), form === key ? '' : form);
     }
   }
 }

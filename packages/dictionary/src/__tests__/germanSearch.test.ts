@@ -113,6 +113,8 @@ describe('the reason for a match', () => {
   it.each([
     ['Häusern', 'Haus', 'Häusern', 'dative.plural'],
     ['hausern', 'Haus', 'Häusern', 'dative.plural'],
+    ['Haeusern', 'Haus', 'Häusern', 'dative.plural'],
+    ['Feuerloeschern', 'Feuerlöscher', 'Feuerlöschern', 'dative.plural'],
     ['Äpfel', 'Apfel', 'Äpfel', 'nominative.plural'],
     ['ging', 'gehen', 'ging', 'preterite.ich'],
     ['er ging', 'gehen', 'er ging', 'preterite.er'],

@@ -8,6 +8,8 @@ import type { SearchFilters } from './types';
 // `candidate` has the columns `rank` and `facets`, and one row per entry and key.
 
 const MAX_CODE_POINT = '\u{10ffff}';
+const UMLAUT_DIGRAPH = /[aou]e/;
+const MAX_DIGRAPH_COUNT = 3;
 const DECLINED_PARTICIPLE = /^(.{2,}(?:t|en|an|nd))e[mnrs]?$/;
 
 export const CANDIDATE = sql`candidate`;
@@ -37,14 +39,31 @@ export function createExactSource(query: ParsedQuery): SqlFragment {
     WHERE candidate.language = ${query.language} AND candidate.key IN (${listKeys(query)})`;
 }
 
+/**
+ * Forms are indexed without ae, oe and ue for umlauts, so each digraph is tried both ways.
+ * The ranking drops a form whose spelling has no umlaut there.
+ */
+function listDigraphVariants(key: string, maxDigraphCount = MAX_DIGRAPH_COUNT): string[] {
+  const end = key.search(UMLAUT_DIGRAPH) + 1;
+  if (end === 0 || maxDigraphCount === 0) {
+    return [key];
+  }
+  const start = key.slice(0, end);
+  return listDigraphVariants(key.slice(end + 1), maxDigraphCount - 1).flatMap((remainder) => [
+    `${start}e${remainder}`,
+    start + remainder,
+  ]);
+}
+
 export function createFormSource(query: ParsedQuery): SqlFragment {
+  const keys = listKeys(query).flatMap((key) => listDigraphVariants(key));
   const participleKey = getParticipleKey(query.core);
-  const keys = participleKey ? [...listKeys(query), participleKey] : listKeys(query);
+  const participleKeys = participleKey ? listDigraphVariants(participleKey) : [];
   return sql`FROM forms
     CROSS JOIN form_keys ON form_keys.id = forms.form_key_id
     CROSS JOIN entries candidate ON candidate.rank = forms.rank
-    WHERE forms.key IN (${keys})
-      AND (forms.key IN (${listKeys(query)}) OR form_keys.form_key LIKE 'participle%')`;
+    WHERE forms.key IN (${[...keys, ...participleKeys]})
+      AND (forms.key IN (${keys}) OR form_keys.form_key LIKE 'participle%')`;
 }
 
 export function createPrefixSource(language: Language, key: string): SqlFragment {

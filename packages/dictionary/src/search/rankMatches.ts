@@ -1,7 +1,12 @@
 import { hasFacet } from '../facets';
 import { SENSE_SEPARATOR } from '../schema';
 import { normalizeText } from '../text/foldText';
-import { foldSense, removeClarifier, removeReflexivePronoun } from '../text/indexKeys';
+import {
+  foldSense,
+  listGermanKeys,
+  removeClarifier,
+  removeReflexivePronoun,
+} from '../text/indexKeys';
 import { SpellingDistance, getSpellingDistance } from '../text/spellingDistance';
 import { getParticipleKey } from './matchSources';
 import { compareBy, removeRepeatedRanks } from './ordering';
@@ -21,6 +26,12 @@ export function getMatchedSense(row: MatchRow): string {
 
 function filterRows(rows: MatchRow[], tier: MatchRow['tier'], key?: string): MatchRow[] {
   return rows.filter((row) => row.tier === tier && (key === undefined || row.key === key));
+}
+
+function filterForms(rows: MatchRow[], key: string): MatchRow[] {
+  return filterRows(rows, 'form')
+    .filter((row) => listGermanKeys(row.spelling ?? '').includes(key))
+    .map((row) => ({ ...row, key }));
 }
 
 function countMissingFacets(row: MatchRow, { expectedFacets }: ParsedQuery): number {
@@ -52,7 +63,7 @@ function rankGermanReading(rows: MatchRow[], query: ParsedQuery, reading: Readin
     (getDistance(lemma) !== SpellingDistance.transliterated || form.rank < lemma.rank);
   const lemmas = filterRows(rows, 'exact', reading.key).sort(compareRows);
   const [bestLemma] = lemmas;
-  const leadingForms = filterRows(rows, 'form', reading.key)
+  const leadingForms = filterForms(rows, reading.key)
     .filter((form) => !bestLemma || precedesLemma(form, bestLemma))
     .sort(compareRows);
   return [...leadingForms, ...lemmas];
@@ -62,8 +73,7 @@ function rankGermanMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[] {
   const { readings, wordReadings, prefixKeys, core } = query;
   const participleKey = getParticipleKey(core);
   const getDistance = (row: MatchRow) => getGermanSpellingDistance(row, core);
-  const listForms = (key: string) =>
-    filterRows(rows, 'form', key).sort(compareBy(getRank, getDistance));
+  const listForms = (key: string) => filterForms(rows, key).sort(compareBy(getRank, getDistance));
   return [
     ...readings.flatMap((reading) => rankGermanReading(rows, query, reading)),
     ...(participleKey ? listForms(participleKey) : []),
