@@ -3,7 +3,7 @@ import { listSearchForms, type SearchForm } from '@wortfarbe/german-grammar';
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { RankedEntry } from './rankEntries';
-import { createLookupTable, createRowWriter } from './rowWriter';
+import { createLookupTable, writeInBatches } from './rowWriter';
 
 /** A query loses its auxiliary, `am` and `sich`, so the index needs none of them. */
 function listIndexedForms(entry: RankedEntry): SearchForm[] {
@@ -15,12 +15,13 @@ function listIndexedForms(entry: RankedEntry): SearchForm[] {
 }
 
 export function writeForms(connection: Connection, entries: readonly RankedEntry[]): void {
-  const writeForm = createRowWriter(connection, 'forms');
   const getFormKeyId = createLookupTable(connection, 'form_keys');
-  for (const entry of entries) {
-    for (const { form, formKey } of listIndexedForms(entry)) {
-      const key = foldText(form);
-      writeForm(key, entry.rank, getFormKeyId(formKey), form === key ? '' : form);
+  writeInBatches(connection, 'forms', (writeForm) => {
+    for (const entry of entries) {
+      for (const { form, formKey } of listIndexedForms(entry)) {
+        const key = foldText(form);
+        writeForm(key, entry.rank, getFormKeyId(formKey), form === key ? '' : form);
+      }
     }
-  }
+  });
 }

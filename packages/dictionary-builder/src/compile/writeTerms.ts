@@ -10,7 +10,7 @@ import {
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { RankedEntry } from './rankEntries';
-import { createRowWriter } from './rowWriter';
+import { writeInBatches, type RowWriter } from './rowWriter';
 import { createKeyTracker } from './keyTracker';
 
 /** More than any alphabet has; it bounds the typo lookups in Chinese and Japanese. */
@@ -25,31 +25,29 @@ function listKeysBySense(entry: RankedEntry, language: Language): string[][] {
       );
 }
 
+function writeEntryTerms(writeTerm: RowWriter, entry: RankedEntry, language: Language): void {
+  const addKey = createKeyTracker();
+  listKeysBySense(entry, language).forEach((keys, sense) => {
+    for (const key of keys) {
+      const sharedLength = addKey(key);
+      if (sharedLength !== null) {
+        writeTerm(language, key, entry.rank, entry.facets, sense, sharedLength, getLetterMask(key));
+      }
+    }
+  });
+}
+
 export function writeTerms(connection: Connection, entries: readonly RankedEntry[]): void {
-  const writeTerm = createRowWriter(connection, 'terms');
   const writeInitials = connection.prepare(`
     INSERT INTO term_initials SELECT language, substr(key, 1, 1) AS letter FROM terms
     WHERE language = ? GROUP BY letter ORDER BY count(*) DESC, letter LIMIT ${MAX_INITIAL_COUNT}`);
   for (const language of LANGUAGES) {
-    for (const entry of entries) {
-      const addKey = createKeyTracker();
-      listKeysBySense(entry, language).forEach((keys, sense) => {
-        for (const key of keys) {
-          const sharedLength = addKey(key);
-          if (sharedLength !== null) {
-            writeTerm(
-              language,
-              key,
-              entry.rank,
-              entry.facets,
-              sense,
-              sharedLength,
-              getLetterMask(key),
-            );
-          }
-        }
-      });
-    }
+    const translatedEntries = entries.filter(
+      ({ translations }) => language === 'de' || language in translations,
+    );
+    writeInBatches(connection, 'terms', (writeTerm) =>
+      translatedEntries.forEach((entry) => writeEntryTerms(writeTerm, entry, language)),
+    );
     writeInitials.run(language);
   }
 }
@@ -64,14 +62,15 @@ function listSuffixKeys(lemma: string): string[] {
 }
 
 export function writeLemmaSuffixes(connection: Connection, entries: readonly RankedEntry[]): void {
-  const writeSuffix = createRowWriter(connection, 'lemma_suffixes');
-  for (const { lemma, rank, facets } of entries) {
-    const addKey = createKeyTracker();
-    for (const key of listSuffixKeys(lemma)) {
-      const sharedLength = addKey(key);
-      if (sharedLength !== null) {
-        writeSuffix(key, rank, facets, sharedLength);
+  writeInBatches(connection, 'lemma_suffixes', (writeSuffix) => {
+    for (const { lemma, rank, facets } of entries) {
+      const addKey = createKeyTracker();
+      for (const key of listSuffixKeys(lemma)) {
+        const sharedLength = addKey(key);
+        if (sharedLength !== null) {
+          writeSuffix(key, rank, facets, sharedLength);
+        }
       }
     }
-  }
+  });
 }

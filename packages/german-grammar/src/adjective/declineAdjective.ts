@@ -56,16 +56,17 @@ function markComparison({ lemma, comparatives, superlatives }: AdjectiveParts): 
 
 export function markAdjectiveForms(adjective: AdjectiveParts): MarkedForms {
   const { lemma, stem, comparatives, superlatives, isIndeclinable } = adjective;
-  return {
-    ...markComparison(adjective),
-    ...markAdjectiveTables([isIndeclinable ? lemma : stem], '', isIndeclinable),
-    ...markAdjectiveTables(
+  // Object.assign copies this many keys several times faster than a spread.
+  return Object.assign(
+    markComparison(adjective),
+    markAdjectiveTables([isIndeclinable ? lemma : stem], '', isIndeclinable),
+    markAdjectiveTables(
       comparatives,
       getDegreeKeyPrefix('comparative'),
       comparatives.some((comparative) => INDECLINABLE_COMPARATIVES.includes(comparative)),
     ),
-    ...markAdjectiveTables(superlatives, getDegreeKeyPrefix('superlative')),
-  };
+    markAdjectiveTables(superlatives, getDegreeKeyPrefix('superlative')),
+  );
 }
 
 export function declineAdjective(adjective: AdjectiveParts): Forms {
