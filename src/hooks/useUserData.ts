@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useMutation,
@@ -41,13 +42,23 @@ function useUserDataContext(): Omit<UserDataContext, 'nowMs'> {
 export function useUserQuery<Data>(
   key: QueryKey,
   load: (context: UserDataContext) => Promise<Data>,
+  isSubscribed = true,
 ): UseQueryResult<Data> {
   const context = useUserDataContext();
   return useQuery({
     queryKey: [...USER_DATA_KEY, context.scope.ownerId, context.languages, ...key],
     queryFn: () => load({ ...context, nowMs: Date.now() }),
     placeholderData: keepPreviousData,
+    subscribed: isSubscribed,
   });
+}
+
+/** A user query for large reads: it waits while its screen is hidden, so that a quiz stays smooth. */
+export function useFocusedUserQuery<Data>(
+  key: QueryKey,
+  load: (context: UserDataContext) => Promise<Data>,
+): UseQueryResult<Data> {
+  return useUserQuery(key, load, useIsFocused());
 }
 
 /** Returns a function that updates the derived tables and reloads every user query. */

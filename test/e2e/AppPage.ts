@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { searchEntries, type Database, type Language } from '@wortfarbe/dictionary';
+import { listCategories, searchEntries, type Database, type Language } from '@wortfarbe/dictionary';
 import { openBuiltDictionary } from '@wortfarbe/dictionary-builder';
 import { ARTICLE_BY_GENDER, GENDERS, type Gender } from '@wortfarbe/german-grammar';
 import type { TFunction } from 'i18next';
@@ -86,6 +86,12 @@ export class AppPage {
       await this.answerQuestion(position, total, position <= correctCount);
     }
     await expect(this.getButton(this.t('quiz.results.newQuiz'))).toBeVisible();
+  }
+
+  async getCategoryName(slug: string): Promise<string> {
+    dictionary ??= openBuiltDictionary();
+    const categories = await listCategories(dictionary, this.language);
+    return categories.find((category) => category.slug === slug)?.name.text ?? slug;
   }
 
   private async findAskedGenders(): Promise<Gender[]> {

@@ -9,7 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { QueryView, StateView } from '../../components/StateView';
 import { useOpenQuizSetup } from '../../hooks/useOpenQuizSetup';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
-import { useUserQuery } from '../../hooks/useUserData';
+import { useFocusedUserQuery } from '../../hooks/useUserData';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { FavouriteRow } from './FavouriteRow';
@@ -22,8 +22,10 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
   const order = useSetting('favouritesOrder');
   const updateSettings = useUpdateSettings();
   const openQuizSetup = useOpenQuizSetup();
-  const favouritesQuery = useUserQuery(['favourites', order], ({ scope, dictionary, languages }) =>
-    loadFavouriteEntries(scope, dictionary, languages.translationLanguage, order),
+  const favouritesQuery = useFocusedUserQuery(
+    ['favourites', order],
+    ({ scope, dictionary, languages }) =>
+      loadFavouriteEntries(scope, dictionary, languages.translationLanguage, order),
   );
   const favourites = favouritesQuery.data ?? [];
   const askableCount = favourites.filter(({ entry }) => entry.quizEligibility !== 'never').length;

@@ -1,5 +1,5 @@
 import { useSetting } from '../../hooks/useSettings';
-import { useUserQuery } from '../../hooks/useUserData';
+import { useFocusedUserQuery } from '../../hooks/useUserData';
 import { countSourceNouns } from '../../quiz/quizSources';
 import type { QuizSource } from '../../quiz/types';
 
@@ -19,5 +19,7 @@ export function useSetupSource(): QuizSource {
 }
 
 export function useSourceCount(source: QuizSource): number | undefined {
-  return useUserQuery(['sourceCount', source], (context) => countSourceNouns(context, source)).data;
+  return useFocusedUserQuery(['sourceCount', source], (context) =>
+    countSourceNouns(context, source),
+  ).data;
 }

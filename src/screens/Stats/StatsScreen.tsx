@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { QueryView, StateView } from '../../components/StateView';
 import { Tag } from '../../components/Tag';
 import { useOpenQuizSetup } from '../../hooks/useOpenQuizSetup';
-import { useUserQuery } from '../../hooks/useUserData';
+import { useFocusedUserQuery } from '../../hooks/useUserData';
 import { loadStatistics, type Statistics } from '../../quiz/loadStatistics';
 import { AccuracyRow } from './AccuracyRow';
 import { MostMissed } from './MostMissed';
@@ -63,8 +63,10 @@ function Charts({ statistics }: { statistics: Statistics }): ReactElement {
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const openQuizSetup = useOpenQuizSetup();
-  const statisticsQuery = useUserQuery(['statistics'], ({ scope, dictionary, languages, nowMs }) =>
-    loadStatistics(scope, dictionary, languages.translationLanguage, nowMs),
+  const statisticsQuery = useFocusedUserQuery(
+    ['statistics'],
+    ({ scope, dictionary, languages, nowMs }) =>
+      loadStatistics(scope, dictionary, languages.translationLanguage, nowMs),
   );
   return (
     <Screen header={<BackHeader title={t('stats.title')} />}>

@@ -1,5 +1,7 @@
 import type { Scenes } from '../scene';
+import { accountScenes } from './account';
 import { entryScenes } from './entry';
+import { failureScenes } from './failures';
 import { favouritesScenes } from './favourites';
 import { quizScenes } from './quiz';
 import { searchScenes } from './search';
@@ -11,4 +13,6 @@ export const scenes: Scenes = {
   ...favouritesScenes,
   ...quizScenes,
   ...settingsScenes,
+  ...accountScenes,
+  ...failureScenes,
 };

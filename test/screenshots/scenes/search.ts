@@ -38,6 +38,16 @@ export const searchScenes: Scenes = {
     await capture('search-recent');
   },
 
+  async category({ app, capture }) {
+    await app.openEntry('der Apfel');
+    await app.page
+      .getByRole('button')
+      .filter({ hasText: await app.getCategoryName('fruit') })
+      .last()
+      .click();
+    await capture('category');
+  },
+
   async startup({ app, capture }) {
     const dictionaryRoute = new Promise<Route>(
       (resolve) => void app.page.route('**/*.sqlite', resolve),

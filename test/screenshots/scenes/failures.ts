@@ -1,0 +1,34 @@
+import type { Scenes } from '../scene';
+
+export const failureScenes: Scenes = {
+  async 'full-disk'({ app, capture }) {
+    await app.openEntry('der Apfel');
+    const starButton = app.getButton(app.t('common.addFavourite', { word: 'Apfel' }));
+    await starButton.waitFor();
+    await app.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException('storage is full', 'QuotaExceededError');
+      };
+    });
+    await starButton.click();
+    await capture('save-error');
+  },
+
+  async 'damaged-user-database'({ app, capture }) {
+    await app.page.evaluate(() => localStorage.setItem('kvvfs-local-1', 'FFFF'));
+    await app.page.reload();
+    await app.getButton(app.t('common.retry')).waitFor();
+    await capture('startup-user-data-error');
+  },
+
+  async 'render-error'({ app, capture }) {
+    await app.page.evaluate(() => {
+      Number.prototype.toLocaleString = () => {
+        throw new RangeError('formatting failed');
+      };
+    });
+    await app.openTab('settings');
+    await app.getButton(app.t('common.retry')).waitFor();
+    await capture('render-error');
+  },
+};
