@@ -38,12 +38,12 @@ export function ListRow({
             size="large"
             language={labelLanguage}
             color={isDestructive ? 'accent' : 'text'}
-            style={styles.shrinkable}
+            style={styles.label}
           >
             {label}
           </Text>
           {value !== undefined && (
-            <Text color="textMuted" style={styles.shrinkable}>
+            <Text color="textMuted" style={styles.value}>
               {value}
             </Text>
           )}
@@ -86,5 +86,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  shrinkable: { flexShrink: 1 },
+  label: { flexGrow: 1, flexBasis: '60%' },
+  value: { flexShrink: 1 },
 }));

@@ -21,7 +21,10 @@ const FONT_FAMILIES: Record<Typeface, Record<TextWeight, string>> = {
   serif: { regular: 'Literata-Regular', medium: 'Literata-SemiBold', bold: 'Literata-Bold' },
 };
 
-const SYSTEM_FONT_WEIGHTS = { regular: '400', medium: '500', bold: '600' } as const;
+const SYSTEM_FONT_WEIGHTS = {
+  sans: { regular: '400', medium: '500', bold: '600' },
+  serif: { regular: '400', medium: '600', bold: '700' },
+} as const;
 
 /** Languages whose script the shipped fonts lack. */
 const SYSTEM_FONT_LANGUAGES: readonly Language[] = ['ar', 'fa', 'hi', 'zh', 'ja'];
@@ -32,7 +35,7 @@ export function getFontStyle(
   language: Language,
 ): TextStyle {
   return SYSTEM_FONT_LANGUAGES.includes(language)
-    ? { fontWeight: SYSTEM_FONT_WEIGHTS[weight] }
+    ? { fontWeight: SYSTEM_FONT_WEIGHTS[typeface][weight] }
     : { fontFamily: FONT_FAMILIES[typeface][weight] };
 }
 
