@@ -1,10 +1,17 @@
+import gc
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
-from django.core.asgi import get_asgi_application
+from django.conf import settings
+from django.core.wsgi import get_wsgi_application
+
+from core.thread_pool import ThreadPoolApplication
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
-http_application = get_asgi_application()
+http_application = ThreadPoolApplication(
+    get_wsgi_application(),  # type: ignore[arg-type]
+    workers=settings.REQUEST_THREAD_COUNT,
+)
 
 # Consumers import models, which requires the application registry to be loaded.
 from sync.routing import websocket_urlpatterns  # noqa: E402
@@ -12,3 +19,6 @@ from sync.routing import websocket_urlpatterns  # noqa: E402
 application = ProtocolTypeRouter(
     {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
 )
+
+# Start-up objects live as long as the process, so full collections need not scan them.
+gc.freeze()

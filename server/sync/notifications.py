@@ -2,10 +2,11 @@ import asyncio
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import models, transaction
+
+from core.thread_pool import run_coroutine
 
 SEND_TIMEOUT_SECONDS = 1
 
@@ -23,7 +24,7 @@ def notify_devices_on_commit(*, user_id: UUID, origin_device_id: str | None) -> 
             await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(get_group_name(user_id), event)
 
     def notify_devices() -> None:
-        async_to_sync(send_event)()
+        run_coroutine(send_event())
 
     transaction.on_commit(notify_devices, robust=True)
 

@@ -44,6 +44,8 @@ def select_changed(
     model: type[Record], key_field: str, user_id: UUID, incoming_records: list[Record]
 ) -> list[Record]:
     """Returns at most one record for each key: the one that supersedes all others."""
+    if not incoming_records:
+        return []
     keys = [getattr(record, key_field) for record in incoming_records]
     stored_records = model.objects.filter(user_id=user_id, **{f"{key_field}__in": keys})
     current_by_key = {getattr(record, key_field): record for record in stored_records}

@@ -1,16 +1,19 @@
 import socket
 import time
 from collections.abc import Iterator
+from threading import Thread
 from uuid import uuid4
 
 import pytest
 import time_machine
+import uvicorn
 from cryptography.hazmat.primitives import serialization
 from pytest_django import Settings
 from pytest_httpserver import HTTPServer
 
 from accounts.providers import apple
 from config import celery_app
+from config.asgi import application
 from tests.support.api import SignedInDevice
 from tests.support.provider import CLIENT_SECRET_KEY, FakeProvider
 from tests.support.records import build_favourite, build_quiz_session
@@ -48,6 +51,19 @@ def second_device() -> SignedInDevice:
 def stop_clock() -> Iterator[None]:
     with time_machine.travel(time.time(), tick=False):
         yield
+
+
+@pytest.fixture
+def server_address(settings: Settings) -> Iterator[str]:
+    """The host and port of the ASGI application, served by uvicorn on another thread."""
+    settings.ALLOWED_HOSTS = [*settings.ALLOWED_HOSTS, "127.0.0.1"]
+    server = uvicorn.Server(uvicorn.Config(application, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        thread = Thread(target=server.run, args=[[listener]])
+        thread.start()
+        yield f"127.0.0.1:{listener.getsockname()[1]}"
+        server.should_exit = True
+        thread.join()
 
 
 @pytest.fixture

@@ -37,7 +37,6 @@ def serve() -> None:
         "config.asgi:application",
         host=os.environ.get("SERVER_HOST", "127.0.0.1"),
         port=settings.SERVER_PORT,  # type: ignore[misc]
-        workers=int(os.environ.get("SERVER_PROCESS_COUNT", "1")),
         lifespan="off",
         proxy_headers=False,
         log_config=None,

@@ -13,7 +13,15 @@ def build_databases(database_url: str) -> dict[str, dict[str, Any]]:
     if database.get("ENGINE") != MYSQL_ENGINE:
         raise ImproperlyConfigured("DATABASE_URL must start with mysql://")
     options = {"charset": "utf8mb4", "connect_timeout": 5, **database.get("OPTIONS", {})}
-    return {"default": {**database, "OPTIONS": options, "TEST": {"CHARSET": "utf8mb4"}}}
+    return {
+        "default": {
+            **database,
+            "OPTIONS": options,
+            "CONN_MAX_AGE": 600,
+            "CONN_HEALTH_CHECKS": True,
+            "TEST": {"CHARSET": "utf8mb4"},
+        }
+    }
 
 
 def build_channel_layers(redis_url: str) -> dict[str, dict[str, Any]]:

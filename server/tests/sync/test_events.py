@@ -1,19 +1,17 @@
 import json
-import socket
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
-from threading import Thread
 from typing import Any
 
 import pytest
+import requests
 import time_machine
-import uvicorn
+from django.db import transaction
 from pytest_django import Settings
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import ClientConnection, connect
 
-from config.asgi import application
 from config.settings.backends import build_channel_layers
 from tests.support.api import SignedInDevice
 from tests.support.records import build_favourite
@@ -23,14 +21,8 @@ SILENCE_SECONDS = 0.3
 
 
 @pytest.fixture
-def events_url() -> Iterator[str]:
-    server = uvicorn.Server(uvicorn.Config(application, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        thread = Thread(target=server.run, args=[[listener]])
-        thread.start()
-        yield f"ws://127.0.0.1:{listener.getsockname()[1]}/sync/events"
-        server.should_exit = True
-        thread.join()
+def events_url(server_address: str) -> str:
+    return f"ws://{server_address}/sync/events"
 
 
 def receive_json(connection: ClientConnection) -> Any:
@@ -52,10 +44,15 @@ def subscribe(events_url: str, device: SignedInDevice) -> Iterator[ClientConnect
 
 
 def test_a_change_travels_through_redis_to_an_open_socket(
-    events_url: str, device: SignedInDevice, second_device: SignedInDevice
+    server_address: str, events_url: str, device: SignedInDevice, second_device: SignedInDevice
 ) -> None:
     with subscribe(events_url, second_device) as connection:
-        device.push([build_favourite(1)])
+        requests.post(
+            f"http://{server_address}/sync",
+            json={"favourites": [build_favourite(1)], "quizSessions": []},
+            headers={"Authorization": f"Bearer {device.session.access_token}"},
+            timeout=RECEIVE_TIMEOUT_SECONDS,
+        )
 
         assert receive_json(connection) == {"type": "changed"}
         assert second_device.pull()["favourites"] == [build_favourite(1)]
@@ -113,3 +110,13 @@ def test_sync_works_while_redis_is_unreachable(
 
     assert device.push([build_favourite(1)]).status_code == 200
     assert device.pull()["favourites"] == [build_favourite(1)]
+
+
+def test_signals_only_after_the_commit(
+    events_url: str, device: SignedInDevice, second_device: SignedInDevice
+) -> None:
+    with subscribe(events_url, second_device) as connection, transaction.atomic():
+        device.push([build_favourite(1)])
+
+        with pytest.raises(TimeoutError):
+            connection.recv(SILENCE_SECONDS)
