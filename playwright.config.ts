@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/e2e/findChromium';
 
 const previewPort = process.env.PREVIEW_PORT ?? '5273';
+// The preview's proxy and the server that sync.spec.ts starts both read this port.
+process.env.SERVER_PORT ??= '8273';
 const runningPreviewUrl = process.env.PREVIEW_URL;
 const baseURL = runningPreviewUrl ?? `http://127.0.0.1:${previewPort}`;
 

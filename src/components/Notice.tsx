@@ -8,16 +8,23 @@ interface NoticeProps {
   text: string;
   icon?: IconName;
   isWarning?: boolean;
+  /** Without the box, for the message under a field or in a dialog. */
+  isInline?: boolean;
 }
 
 export function Notice({
   text,
   isWarning,
+  isInline,
   icon = isWarning ? 'circle-alert' : 'info',
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role={isWarning ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
+    <View
+      role={isWarning ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, isInline && styles.inline]}
+    >
       <Icon name={icon} color={isWarning ? 'accent' : 'textMuted'} />
       <RichText
         text={text}
@@ -38,5 +45,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surfaceVariant,
   },
+  inline: { padding: spacing.xs, backgroundColor: 'transparent' },
   text: { flex: 1 },
 }));

@@ -21,7 +21,9 @@ function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactEleme
     <ConfirmDialog
       title={t('account.delete.title')}
       message={t('account.delete.message')}
-      details={deletion.isError && <Notice isWarning text={describeError(deletion.error)} />}
+      details={
+        deletion.isError && <Notice isInline isWarning text={describeError(deletion.error)} />
+      }
       confirm={{
         variant: 'destructive',
         icon: 'trash-2',

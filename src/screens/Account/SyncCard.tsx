@@ -10,7 +10,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { SyncStatus } from '../../sync/useSyncStatus';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 
-const STATE_ICONS = { synced: 'cloud-check', syncing: 'cloud', notSynced: 'cloud-off' } as const;
+const STATE_ICONS = { synced: 'check', syncing: 'cloud', notSynced: 'cloud-off' } as const;
 
 export function SyncCard({
   state,

@@ -16,7 +16,7 @@ export function UserHeader({ user }: { user: User }): ReactElement {
       </View>
       {user.email !== null && (
         <Text
-          size="heading"
+          size="lemma"
           typeface="serif"
           weight="medium"
           language="en"

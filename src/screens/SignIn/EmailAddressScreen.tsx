@@ -48,7 +48,9 @@ export function EmailAddressScreen({ navigation }: ScreenProps<'EmailAddress'>):
           onChange={changeText}
           onSubmit={submitAddress}
         />
-        {requestCode.isError && <Notice isWarning text={describeError(requestCode.error)} />}
+        {requestCode.isError && (
+          <Notice isInline isWarning text={describeError(requestCode.error)} />
+        )}
       </Section>
     </FormScreen>
   );

@@ -1,13 +1,16 @@
 import { getErrorCode, type ErrorCode } from '@wortfarbe/api-client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { useDirection } from '../../components/DirectionView';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/ToastProvider';
 import { useDescribeApiError } from '../../hooks/useDescribeApiError';
 import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 import { getIsolates } from '../../utils/bidi';
 import { CODE_LENGTH, CodeField } from './CodeField';
 import { CopyDialog } from './CopyDialog';
@@ -96,23 +99,31 @@ export function EmailCodeScreen({ navigation, route }: ScreenProps<'EmailCode'>)
           isInvalid={code === '' && isCodeRefused(error)}
           onChange={changeCode}
         />
-        {error && <Notice isWarning text={describeError(error)} />}
-        {requestCode.isSuccess && <Notice icon="mail-check" text={t('account.code.resent')} />}
+        {error && <Notice isInline isWarning text={describeError(error)} />}
+        {requestCode.isSuccess && (
+          <Notice isInline icon="mail-check" text={t('account.code.resent')} />
+        )}
       </Section>
-      <Button
-        isCompact
-        variant={canResend ? 'secondary' : 'plain'}
-        icon={canResend ? 'rotate-cw' : 'timer'}
-        label={
-          canResend
-            ? t('account.code.resend')
-            : t('account.code.resendIn', { seconds: remainingSeconds })
-        }
-        isDisabled={!canResend || signIn.isPending}
-        isBusy={requestCode.isPending}
-        onPress={resendCode}
-      />
+      {canResend ? (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="rotate-cw"
+          label={t('account.code.resend')}
+          isDisabled={signIn.isPending}
+          isBusy={requestCode.isPending}
+          onPress={resendCode}
+        />
+      ) : (
+        <Text role="timer" color="textMuted" isCentered style={styles.timer}>
+          {t('account.code.resendIn', { seconds: remainingSeconds })}
+        </Text>
+      )}
       {copyDialog && <CopyDialog {...copyDialog} />}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  timer: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

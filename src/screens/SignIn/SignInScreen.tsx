@@ -91,7 +91,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             onPress={() => navigation.navigate('EmailAddress')}
           />
         </View>
-        <Text size="caption" color="textMuted" isCentered>
+        <Text size="caption" color="textMuted" isCentered style={styles.hint}>
           {t('account.signIn.sameMethod')}
         </Text>
       </ScrollContent>
@@ -101,6 +101,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  hint: { paddingHorizontal: spacing.lg },
   methods: { gap: spacing.sm },
 });

@@ -31,9 +31,13 @@ export function useSignIn<Variables>(
   const [copyDialog, setCopyDialog] = useState<CopyDialogProps | null>(null);
 
   function askToCopy(contents: OwnerContents): Promise<boolean | null> {
-    return new Promise<boolean | null>((resolve) =>
-      setCopyDialog({ contents, onAnswer: resolve, onCancel: () => resolve(null) }),
-    ).finally(() => setCopyDialog(null));
+    return new Promise((resolve) => {
+      function closeDialog(answer: boolean | null): void {
+        setCopyDialog(null);
+        resolve(answer);
+      }
+      setCopyDialog({ contents, onAnswer: closeDialog, onCancel: () => closeDialog(null) });
+    });
   }
 
   async function runSignIn(variables: Variables): Promise<SignInOutcome> {
