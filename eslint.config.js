@@ -22,6 +22,8 @@ module.exports = defineConfig(
     'packages/api-client/src/schema.ts',
   ]),
   eslint.configs.recommended,
+  // Prettier's line breaks conflict with this rule.
+  { rules: { 'no-unexpected-multiline': 'off' } },
   {
     files: ['**/*.js'],
     languageOptions: {
