@@ -70,9 +70,22 @@ function listRequiredTextKeys({ categories, cellExamples, rules }: Content): Loc
   ];
 }
 
+/** The keys under which the rows of examples/ can be translated. */
+function listExampleKeys({ examples }: Content): string[] {
+  const exampleCounts = new Map<number, number>();
+  return examples.map(({ row: { id } }) => {
+    const position = (exampleCounts.get(id) ?? 0) + 1;
+    exampleCounts.set(id, position);
+    return textKeys.example(id, position);
+  });
+}
+
 function validateTexts(content: Content, entriesById: EntriesById): void {
   const englishTexts = content.texts.filter(({ row }) => row.language === 'en');
-  const englishKeys = new Set(englishTexts.map(({ row }) => row.key));
+  const englishKeys = new Set([
+    ...englishTexts.map(({ row }) => row.key),
+    ...listExampleKeys(content),
+  ]);
   const textKeyRows = content.texts.map(({ row, location }) => ({ row: row.key, location }));
   for (const { row: key, location } of [...listRequiredTextKeys(content), ...textKeyRows]) {
     if (!englishKeys.has(key)) {

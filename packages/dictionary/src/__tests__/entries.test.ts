@@ -37,7 +37,7 @@ describe('loadEntry', () => {
       examples: [
         {
           german: 'Ich esse einen *Apfel*.',
-          translation: { text: 'I am eating an apple.', language: 'en' },
+          translation: { text: 'Je mange une pomme.', language: 'fr' },
         },
       ],
     });
@@ -73,6 +73,14 @@ describe('loadEntry', () => {
       },
       kindNotes: { usage: { text: 'Points to something.' }, mistake: { text: 'Match the case.' } },
       declinesAlike: [{ lemma: 'jener' }],
+    });
+  });
+
+  it('gives an example its English where the language has no translation', async () => {
+    const entry = await loadEntry(database, IDS.apfel, { ...ENGLISH, translationLanguage: 'uz' });
+    expect(entry?.examples[0]?.translation).toEqual({
+      text: 'I am eating an apple.',
+      language: 'en',
     });
   });
 

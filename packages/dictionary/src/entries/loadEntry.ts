@@ -23,6 +23,24 @@ async function loadNotes(database: Database, { id, annotations }: StoredEntry, l
   };
 }
 
+async function loadExamples(
+  database: Database,
+  { id, annotations }: StoredEntry,
+  language: Language,
+): Promise<Entry['examples']> {
+  const { examples = [] } = annotations;
+  const getKey = (index: number) => textKeys.example(id, index + 1);
+  const texts = await loadTexts(
+    database,
+    examples.map((_example, index) => getKey(index)),
+    language,
+  );
+  return examples.map(({ german, english }, index) => ({
+    german,
+    translation: texts.get(getKey(index)) ?? { text: english, language: 'en' },
+  }));
+}
+
 async function loadCellExamples(
   database: Database,
   { id, annotations }: StoredEntry,
@@ -68,16 +86,24 @@ export async function loadEntry(
   if (!stored) {
     return null;
   }
-  const { labels = [], examples = [], categories: categorySlugs = [], rule } = stored.annotations;
-  const [translationsByRank, notes, cellExamples, relatedEntries, categories, [nounRule = null]] =
-    await Promise.all([
-      loadTranslations(database, [stored.rank]),
-      loadNotes(database, stored, interfaceLanguage),
-      loadCellExamples(database, stored, translationLanguage),
-      loadRelatedEntries(database, stored, translationLanguage),
-      loadCategories(database, categorySlugs, interfaceLanguage),
-      loadNounRules(database, [rule], interfaceLanguage),
-    ]);
+  const { labels = [], categories: categorySlugs = [], rule } = stored.annotations;
+  const [
+    translationsByRank,
+    notes,
+    examples,
+    cellExamples,
+    relatedEntries,
+    categories,
+    [nounRule = null],
+  ] = await Promise.all([
+    loadTranslations(database, [stored.rank]),
+    loadNotes(database, stored, interfaceLanguage),
+    loadExamples(database, stored, translationLanguage),
+    loadCellExamples(database, stored, translationLanguage),
+    loadRelatedEntries(database, stored, translationLanguage),
+    loadCategories(database, categorySlugs, interfaceLanguage),
+    loadNounRules(database, [rule], interfaceLanguage),
+  ]);
   // The build stores each entry with the grammar of its own word type.
   return {
     ...stored.summary,
@@ -87,10 +113,7 @@ export async function loadEntry(
     ipa: stored.ipa,
     labels,
     translations: translationsByRank.get(stored.rank) ?? {},
-    examples: examples.map(({ german, english }) => ({
-      german,
-      translation: { text: english, language: 'en' },
-    })),
+    examples,
     categories,
     rule: nounRule,
     cellExamples,

@@ -10,6 +10,8 @@ export const textKeys = {
   note: (entryId: number) => `note.${entryId}`,
   kindUsage: (kind: string) => `pronounKind.${kind}.usage`,
   kindMistake: (kind: string) => `pronounKind.${kind}.mistake`,
+  /** `position` counts an entry's rows in examples/ from 1. Their English is in that row. */
+  example: (entryId: number, position: number) => `example.${entryId}.${position}`,
   cellExample: (entryId: number, formKey: string) => `cellExample.${entryId}.${formKey}`,
 };
 
