@@ -2,6 +2,7 @@ import { ApiError, type FavouriteRecord } from '@wortfarbe/api-client';
 import fc from 'fast-check';
 import { SyncModel } from '../../../test/server/SyncModel';
 import { TestNetwork, type Device } from '../../../test/server/TestNetwork';
+import { GUEST_OWNER_ID } from '../../database/userScope';
 import { AccountManager } from '../../sync/AccountManager';
 
 // Small pages, so that a few records span several of them in both directions.
@@ -83,6 +84,7 @@ function ignoreApiError(error: unknown): void {
 class Simulation {
   readonly network = new TestNetwork();
   private readonly modelsByOwner = new Map<string, SyncModel>();
+  private readonly copyConfirmations = new Map<Device, boolean>();
   private quizCount = 0;
 
   getModel({ account }: Device): SyncModel {
@@ -112,6 +114,7 @@ class Simulation {
         this.getModel(device).recordReset(await device.listQuizzes());
         return device.resetStatistics();
       case 'signIn': {
+        this.copyConfirmations.set(device, action.isCopyConfirmed);
         const result = this.network.server.accounts.signIn('google', action.subject, '');
         return device.accountManager.signIn(
           { ...result, method: 'google' },
@@ -161,14 +164,23 @@ class Simulation {
     return favourite;
   }
 
-  /** A merge must star every visible star in the account, and add every visible quiz. */
+  /** A merge must be allowed, add every visible quiz, and outrank the server with every star. */
   private observeMerges(device: Device): void {
     device.accountManager.mergeOwner = async (...parameters) => {
       const [stars, quizzes] = [await device.listStars(), await device.listQuizzes()];
+      const isAllowed =
+        device.account.ownerId === GUEST_OWNER_ID || this.copyConfirmations.get(device);
       await AccountManager.prototype.mergeOwner.apply(device.accountManager, parameters);
+      expect(isAllowed).toBe(true);
       this.getModel(device).recordQuizzes(quizzes);
+      const user = [...this.network.server.accounts.usersByIdentity.values()].find(
+        ({ id }) => id === device.account.ownerId,
+      );
       for (const entryId of stars) {
-        await this.recordFavourite(device, entryId, true);
+        const { updatedAt } = await this.recordFavourite(device, entryId, true);
+        expect(updatedAt).toBeGreaterThan(
+          user?.records.favourites.get(entryId)?.record.updatedAt ?? 0,
+        );
       }
     };
   }
