@@ -47,6 +47,11 @@ export function sql(strings: TemplateStringsArray, ...values: Interpolation[]): 
   return fragment;
 }
 
+/** Binds an integer instead of inlining it, so that the connection can reuse the statement. */
+export function bindInteger(value: number): SqlFragment {
+  return sql`CAST(${String(value)} AS INTEGER)`;
+}
+
 export function selectRows<Row>(database: Database, statement: SqlFragment): Promise<Row[]> {
   return database.query<Row>(statement.text, statement.parameters);
 }

@@ -13,7 +13,7 @@ import type { RankedEntry } from './rankEntries';
 import { writeInBatches, type RowWriter } from './rowWriter';
 import { createKeyTracker } from './keyTracker';
 
-/** More than any alphabet has; it bounds the typo lookups in Chinese and Japanese. */
+/** The letters in the first two positions. More than any alphabet has; it bounds the typo lookups in Chinese and Japanese. */
 const MAX_INITIAL_COUNT = 80;
 
 /** German is searched by its lemmas, not by its definitions. */
@@ -39,7 +39,8 @@ function writeEntryTerms(writeTerm: RowWriter, entry: RankedEntry, language: Lan
 
 export function writeTerms(connection: Connection, entries: readonly RankedEntry[]): void {
   const writeInitials = connection.prepare(`
-    INSERT INTO term_initials SELECT language, substr(key, 1, 1) AS letter FROM terms
+    INSERT INTO term_initials SELECT language, substr(key, position, 1) AS letter
+    FROM terms, (SELECT 1 AS position UNION ALL SELECT 2)
     WHERE language = ? GROUP BY letter ORDER BY count(*) DESC, letter LIMIT ${MAX_INITIAL_COUNT}`);
   for (const language of LANGUAGES) {
     const translatedEntries = entries.filter(

@@ -9,6 +9,8 @@ describe('suggestions', () => {
     ['swapped letters', 'de', 'Wohnnug', 'Wohnung'],
     ['a wrong first letter', 'de', 'Vahrrad', 'Fahrrad'],
     ['an extra first letter', 'de', 'Dapfel', 'Apfel'],
+    ['a wrong second letter', 'de', 'Fehrrad', 'Fahrrad'],
+    ['a missing second letter', 'de', 'Fhrrad', 'Fahrrad'],
     ['swapped first letters', 'de', 'Pafel', 'Apfel'],
     ['two typos in a long word', 'de', 'Krangenhauz', 'Krankenhaus'],
     ['a typo in a form', 'de', 'gegagen', 'gehen'],

@@ -1,5 +1,5 @@
 import { encodeFacets } from '../facets';
-import { sql, type SqlFragment } from '../sql';
+import { bindInteger, sql, type SqlFragment } from '../sql';
 import type { SearchFilters } from './types';
 
 export function hasFilters({ gender, wordType, cefr, category }: SearchFilters): boolean {
@@ -9,7 +9,7 @@ export function hasFilters({ gender, wordType, cefr, category }: SearchFilters):
 export function createFacetCondition(table: SqlFragment, filters: SearchFilters): SqlFragment {
   const { gender, wordType, cefr } = filters;
   const bits = encodeFacets([gender, wordType, cefr].filter((facet) => facet !== undefined));
-  return bits === 0 ? sql`1` : sql`${table}.facets & ${bits} = ${bits}`;
+  return bits === 0 ? sql`1` : sql`${table}.facets & ${bindInteger(bits)} = ${bindInteger(bits)}`;
 }
 
 export function createFilterCondition(table: SqlFragment, filters: SearchFilters): SqlFragment {

@@ -15,6 +15,8 @@ const MIN_FORM_PREFIX_LENGTH = 4;
 const MAX_CANDIDATE_COUNT = 100;
 const MAX_SUGGESTION_COUNT = 5;
 
+const TERM_COLUMNS = sql`key, rank, sense, 0 AS isForm`;
+
 export interface Suggestion {
   key: string;
   rank: number;
@@ -53,21 +55,36 @@ function listSimpleEdits(key: string): string[] {
   });
 }
 
-function listTermSelects(language: Language, key: string, distance: number, filter: SqlFragment) {
-  const columns = sql`key, rank, sense, 0 AS isForm`;
-  const [initial = ''] = key;
-  const remainder = key.slice(initial.length);
-  const initialEdits = [remainder, remainder.slice(0, 1) + initial + remainder.slice(1)];
+/** Scans the terms that share the query's first letter and have one of its next letters second. */
+function selectSimilarTerms(
+  language: Language,
+  key: string,
+  distance: number,
+  filter: SqlFragment,
+) {
+  const [initial = '', ...letters] = key;
+  const prefixes = [...new Set(letters.slice(0, distance + 1))].map(
+    (letter) => sql`SELECT ${initial + letter} AS prefix`,
+  );
+  return sql`SELECT * FROM (SELECT ${TERM_COLUMNS}
+    FROM (${joinSql(prefixes, ' UNION ALL ')}) CROSS JOIN terms candidate
+    WHERE language = ${language} AND ${createPrefixCondition(sql`key`, sql`prefix`)}
+      AND ${createSimilarityCondition(key, distance)} AND ${filter}
+    ORDER BY NOT (${createSimilarityCondition(key, 1)}), rank LIMIT ${MAX_CANDIDATE_COUNT})`;
+}
+
+/** Looks up the terms with one edit in the first two letters, which the scan does not reach. */
+function listInitialEditSelects(language: Language, key: string, filter: SqlFragment) {
+  const [first = '', second = '', ...letters] = key;
+  const remainder = letters.join('');
   return [
-    sql`SELECT * FROM (SELECT ${columns} FROM terms candidate
-      WHERE language = ${language} AND ${createPrefixCondition(sql`key`, initial)}
-        AND ${createSimilarityCondition(key, distance)} AND ${filter}
-      ORDER BY NOT (${createSimilarityCondition(key, 1)}), rank LIMIT ${MAX_CANDIDATE_COUNT})`,
-    sql`SELECT ${columns} FROM terms candidate
-      WHERE language = ${language} AND key IN (${initialEdits}) AND ${filter}`,
-    sql`SELECT ${columns} FROM term_initials CROSS JOIN terms candidate
+    sql`SELECT ${TERM_COLUMNS} FROM terms candidate WHERE language = ${language}
+      AND key IN (${second + remainder}, ${second + first + remainder}) AND ${filter}`,
+    sql`SELECT ${TERM_COLUMNS} FROM term_initials CROSS JOIN terms candidate
       WHERE term_initials.language = ${language} AND candidate.language = ${language}
-        AND key IN (letter || ${remainder}, letter || ${key}) AND ${filter}`,
+        AND key IN (letter || ${second + remainder}, letter || ${key},
+          ${first} || letter || ${remainder}, ${first} || letter || ${second + remainder})
+        AND ${filter}`,
   ];
 }
 
@@ -98,7 +115,8 @@ export async function findSuggestions(
   const maxDistance = key.length < MIN_KEY_LENGTH_FOR_TWO_EDITS ? 1 : 2;
   const filter = createFilterCondition(CANDIDATE, filters);
   const selects = [
-    ...listTermSelects(language, key, maxDistance, filter),
+    selectSimilarTerms(language, key, maxDistance, filter),
+    ...listInitialEditSelects(language, key, filter),
     ...(language === 'de' ? listFormSelects(key, filter) : []),
   ];
   const rows = await selectRows<Suggestion>(database, joinSql(selects, ' UNION ALL '));

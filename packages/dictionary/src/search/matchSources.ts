@@ -1,5 +1,5 @@
 import type { Language } from '../classifications';
-import { sql, type SqlFragment } from '../sql';
+import { bindInteger, sql, type SqlFragment } from '../sql';
 import { createFacetCondition } from './filterConditions';
 import type { ParsedQuery, Reading } from './parseQuery';
 import type { SearchFilters } from './types';
@@ -14,15 +14,17 @@ const DECLINED_PARTICIPLE = /^(.{2,}(?:t|en|an|nd))e[mnrs]?$/;
 
 export const CANDIDATE = sql`candidate`;
 
-export function createPrefixCondition(column: SqlFragment, prefix: string): SqlFragment {
-  return sql`${column} >= ${prefix} AND ${column} < ${prefix + MAX_CODE_POINT}`;
+export function createPrefixCondition(
+  column: SqlFragment,
+  prefix: SqlFragment | string,
+): SqlFragment {
+  return sql`${column} >= ${prefix} AND ${column} < ${prefix} || ${MAX_CODE_POINT}`;
 }
 
 /** Of the keys of one entry that start with `prefix`, only the first shares less than all of it. */
 function createFirstKeyCondition(prefix: string): SqlFragment {
-  // The length is bound, so that the connection can reuse the prepared statement.
   return sql`${createPrefixCondition(sql`candidate.key`, prefix)}
-    AND candidate.shared_length < CAST(${String(prefix.length)} AS INTEGER)`;
+    AND candidate.shared_length < ${bindInteger(prefix.length)}`;
 }
 
 function listKeys({ readings, wordReadings }: ParsedQuery): string[] {
@@ -85,6 +87,6 @@ export function createSubstringSource(
     CROSS JOIN translations candidate ON candidate.language = block.language
       AND candidate.rank BETWEEN block.first_rank AND block.last_rank
     WHERE block.language = ${language} AND ${createFacetCondition(sql`block`, filters)}
-      AND block.folded_text GLOB ${pattern}
+      AND block.folded_text GLOB ${pattern} AND ${createFacetCondition(CANDIDATE, filters)}
       AND coalesce(candidate.folded_text, candidate.text) GLOB ${pattern}`;
 }
