@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
 import { createBabelPlugin } from './babelPlugin.mts';
+import { dictionaryContentTypePlugin } from './dictionaryPlugin.mts';
 
 const projectRoot = path.resolve(import.meta.dirname, '../..');
 const port = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -32,7 +33,7 @@ export default defineConfig(({ mode }) => ({
   // One cache per port lets several previews run at once.
   cacheDir: path.join(projectRoot, `node_modules/.vite/${port}`),
   clearScreen: false,
-  plugins: [...libraryPlugins, appWorkletsPlugin],
+  plugins: [...libraryPlugins, appWorkletsPlugin, dictionaryContentTypePlugin],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
   optimizeDeps: {
