@@ -87,7 +87,7 @@ describe.each([
     it('allows five attempts', async () => {
       await auth.requestEmailCode(createAddress(), 'en');
       const code = await server.readCode(createAddress());
-      for (const _attempt of createRange(1, 5)) {
+      for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) {
         await expect(
           auth.verifyEmailCode(createAddress(), code === '111111' ? '222222' : '111111'),
         ).rejects.toThrow('code_incorrect');

@@ -1,5 +1,6 @@
 import { ApiError, type FavouriteRecord } from '@wortfarbe/api-client';
 import fc from 'fast-check';
+import type { Fault } from '../../../test/server/InMemoryServer';
 import { SyncModel } from '../../../test/server/SyncModel';
 import { TestNetwork, type Device } from '../../../test/server/TestNetwork';
 import { GUEST_OWNER_ID } from '../../database/userScope';
@@ -41,7 +42,7 @@ const localStep = fc.oneof(
 
 /** What happens to one request of a sync, and what the user does while it is in flight. */
 const requestPlan = fc.record({
-  fault: fc.option(fc.constantFrom('lostResponse', 'unreachable', 401, 500), {
+  fault: fc.option(fc.constantFrom<Fault>('lostResponse', 'unreachable', 401, 500), {
     nil: undefined,
     freq: 2,
   }),
