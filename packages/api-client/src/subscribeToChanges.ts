@@ -22,7 +22,14 @@ export function subscribeToChanges(
   function connect(): Socket {
     const { accessToken } = client.session;
     return connection.openSocket(url, {
-      onOpen: () => socket.send(JSON.stringify({ accessToken })),
+      onOpen() {
+        if (isSubscribed) {
+          socket.send(JSON.stringify({ accessToken }));
+        } else {
+          // React Native on Android ignores `close` while a socket is still connecting.
+          socket.close();
+        }
+      },
       onMessage() {
         reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
         onSignal();

@@ -111,6 +111,24 @@ describe('subscribeToChanges', () => {
     expect(onSignal).toHaveBeenCalledTimes(1);
   });
 
+  it('closes a socket that opens after it was unsubscribed, without sending the token', async () => {
+    let isOpen = false;
+    const send = jest.fn();
+    connection.openSocket = (_url, listener) => {
+      setTimeout(() => {
+        isOpen = true;
+        listener.onOpen();
+      }, 100);
+      return { send, close: () => (isOpen = false) };
+    };
+
+    subscribeToChanges(connection, client, jest.fn())();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(isOpen).toBe(false);
+    expect(send).not.toHaveBeenCalled();
+  });
+
   it('backs off while the server is down, and stops when unsubscribed', async () => {
     jest.spyOn(Math, 'random').mockReturnValue(0);
     jest.setSystemTime(0);
