@@ -15,6 +15,4 @@ export class FakeSpeaker implements Speaker {
   async speak(text: string, rate: number): Promise<void> {
     this.utterances.push({ text, rate });
   }
-
-  async stop(): Promise<void> {}
 }

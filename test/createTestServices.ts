@@ -18,7 +18,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     openDictionary: getDictionary,
     openUserDatabase: async () => userDatabase,
     speaker: new FakeSpeaker(),
-    layoutDirection: { isRtl: false, setRtl: jest.fn(), restartApp: jest.fn() },
+    layoutDirection: { setRtl: jest.fn(), restartApp: jest.fn() },
     haptics: { trigger: jest.fn() },
     server: new InMemoryServer().connect(),
     tokenStorage: new FakeTokenStorage(),

@@ -11,14 +11,11 @@ export interface Speaker {
   checkVoice(): Promise<boolean>;
   /** Interrupts the current utterance. `rate` is a multiplier from 0.5 to 1.5. */
   speak(text: string, rate: number): Promise<void>;
-  stop(): Promise<void>;
   /** Opens the voice installer. Absent where the platform has none. */
   installVoice?: () => Promise<void>;
 }
 
 export interface LayoutDirection {
-  /** The direction that the platform applied when the app started. */
-  isRtl: boolean;
   /** Stores the direction for the next start. */
   setRtl(isRtl: boolean): void;
   restartApp(): void;

@@ -9,7 +9,7 @@ import { useAccountServices } from './AccountContext';
 import { useIsInForeground, useIsOnline } from './connectivity';
 import { useSyncQuery } from './useSyncQuery';
 
-export const SYNC_DELAY_MS = 5_000;
+const SYNC_DELAY_MS = 5_000;
 
 /** Later changes join the scheduled sync instead of postponing it. */
 function useSyncAfterChange(isSignedIn: boolean, requestSync: () => unknown): void {

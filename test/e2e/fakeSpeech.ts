@@ -51,9 +51,4 @@ export class FakeSpeech {
   removeVoice(): Promise<void> {
     return this.page.evaluate(setHasVoice, false);
   }
-
-  /** Call after `page.goto`. The change survives a reload. */
-  restoreVoice(): Promise<void> {
-    return this.page.evaluate(setHasVoice, true);
-  }
 }

@@ -29,7 +29,4 @@ export const speaker: Speaker = {
     speechSynthesis.cancel();
     speechSynthesis.speak(utterance);
   },
-  async stop() {
-    speechSynthesis.cancel();
-  },
 };

@@ -1,7 +1,7 @@
 import { ApiError } from './ApiError';
 import type { ErrorBody } from './types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface FetchResult<Data> {
   data?: Data;

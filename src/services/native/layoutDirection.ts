@@ -6,7 +6,6 @@ import type { LayoutDirection } from '../types';
 const RESTART_DELAY_MS = 500;
 
 export const layoutDirection: LayoutDirection = {
-  isRtl: I18nManager.isRTL,
   setRtl(isRtl) {
     // `forceRTL(false)` alone leaves a phone with a right-to-left system language mirrored.
     I18nManager.allowRTL(isRtl);

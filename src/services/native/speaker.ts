@@ -52,7 +52,7 @@ async function installAndroidVoice(): Promise<void> {
 
 export function createSpeaker(): Speaker {
   let voiceSelection: Promise<boolean> | undefined;
-  /** Incremented by `speak` and `stop`, so that a superseded `speak` stays silent. */
+  /** Incremented by `speak`, so that a superseded call stays silent. */
   let latestRequestId = 0;
 
   function checkVoice() {
@@ -72,13 +72,6 @@ export function createSpeaker(): Speaker {
       await Tts.setDefaultRate(Platform.OS === 'android' ? rate : convertToIosRate(rate), true);
       if (requestId === latestRequestId) {
         await Tts.speak(text);
-      }
-    },
-    async stop() {
-      latestRequestId += 1;
-      // Android rejects every call while it has no engine.
-      if (await voiceSelection) {
-        await Tts.stop(false);
       }
     },
     installVoice: Platform.OS === 'android' ? installAndroidVoice : undefined,

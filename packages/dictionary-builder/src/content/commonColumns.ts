@@ -39,8 +39,6 @@ export const commonColumns = {
   origin: createListCell(textCell, 1),
 };
 
-export const COMMON_COLUMN_NAMES = Object.keys(commonColumns);
-
 export interface CommonFields {
   id: number;
   lemma: string;

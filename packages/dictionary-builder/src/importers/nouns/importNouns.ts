@@ -5,7 +5,7 @@ import { nounRowSchema } from '../../content/nounRows';
 import { CONTENT_DIRECTORY, readTsvDirectory, writeTsvFile } from '../../content/tsv';
 import { listWikdictNouns, readNounSources, type NounSources } from './nounSources';
 import { listPrincipalParts, type SourcedParts } from './principalParts';
-import { readRequiredOptions } from './readRequiredOptions';
+import { parseRequiredOptions } from '../parseRequiredOptions';
 import { estimateZipf, isCommonNoun, scoreUsefulness } from './usefulness';
 
 const CANDIDATE_COLUMNS = [
@@ -44,7 +44,7 @@ function createCandidate(sources: NounSources, { parts, origin }: SourcedParts) 
 }
 
 function importNouns(): void {
-  const paths = readRequiredOptions(OPTION_NAMES);
+  const paths = parseRequiredOptions(OPTION_NAMES);
   const sources = readNounSources(paths);
   const contentRows = readTsvDirectory(path.join(CONTENT_DIRECTORY, 'nouns'), nounRowSchema);
   const contentLemmas = new Set(contentRows.map(({ row }) => row.lemma));

@@ -6,7 +6,7 @@ import { nounRowSchema, type NounRow } from '../../content/nounRows';
 import { CONTENT_DIRECTORY, readTsvDirectory } from '../../content/tsv';
 import { collectDingNouns, readDingLines, type DingNoun } from '../sources/ding';
 import { readMorphyNouns, type MorphyNoun } from '../sources/morphyNouns';
-import { readRequiredOptions } from './readRequiredOptions';
+import { parseRequiredOptions } from '../parseRequiredOptions';
 
 const FIELDS = ['genders', 'plurals', 'genitives'] as const;
 type Field = (typeof FIELDS)[number];
@@ -35,7 +35,7 @@ function isConfirmed(field: Field, values: string[], referenceValues: string[]):
 }
 
 function measureNouns(): void {
-  const options = readRequiredOptions(['morphy', 'ding', 'seed', 'size']);
+  const options = parseRequiredOptions(['morphy', 'ding', 'seed', 'size']);
   const morphy = readMorphyNouns(options.morphy);
   const ding = collectDingNouns(readDingLines(options.ding));
   const rows = readTsvDirectory(path.join(CONTENT_DIRECTORY, 'nouns'), nounRowSchema);

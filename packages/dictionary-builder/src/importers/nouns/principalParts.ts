@@ -69,7 +69,7 @@ function isHomonymConfirmed(sources: NounSources, homonym: NounParts, earlier: N
 }
 
 /** Returns one set of parts per homonym with its own grammar. */
-export function listWiktionaryParts(sources: NounSources, lemma: string): NounParts[] {
+function listWiktionaryParts(sources: NounSources, lemma: string): NounParts[] {
   const records = sources.wiktionary.get(lemma) ?? [];
   const commonRecords = records.filter((record) => !record.isProperName);
   const candidates = (commonRecords.length > 0 ? commonRecords : records)

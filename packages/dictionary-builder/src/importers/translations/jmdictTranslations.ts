@@ -33,7 +33,7 @@ function selectSpelling(headline: string, isUsuallyKana: boolean): string {
 }
 
 /** Parses one entry of the FreeDict edition of JMdict. */
-export function parseJmdictEntry(text: string): JmdictGloss[] {
+function parseJmdictEntry(text: string): JmdictGloss[] {
   if (RESTRICTED_USAGE_PATTERN.test(text)) {
     return [];
   }
