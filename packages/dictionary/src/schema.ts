@@ -6,6 +6,9 @@ export const DICTIONARY_FORMAT = 'wortfarbe-dictionary-1';
 /** Separates the senses in `translations.text` and `translations.folded_text`. */
 export const SENSE_SEPARATOR = '|';
 
+/** The form key of an abbreviation or a variant spelling, which is a cell of no table. */
+export const ALTERNATIVE_SPELLING_KEY = 'alternativeSpelling';
+
 /** `rank` orders entries by level, then frequency. docs/search.md describes the search tables. */
 export const DICTIONARY_SCHEMA = `
 CREATE TABLE entries (

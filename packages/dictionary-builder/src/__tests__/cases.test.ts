@@ -41,7 +41,7 @@ it.each([...readCases('search.tsv'), ...readCases('more-search.tsv')])(
   },
 );
 
-it.each(readCases('forms.tsv'))(
+it.each([...readCases('forms.tsv'), ...readCases('more-forms.tsv')])(
   '$form_key of $lemma is $expected_form',
   async ({ lemma, word_type, form_key, expected_form }) => {
     const { results } = await sendRequest({ query: lemma, wordType: word_type });

@@ -26,7 +26,7 @@ function writeTables(connection: Connection, content: Content): void {
   writeTranslations(connection, entries);
   writeTerms(connection, entries);
   writeLemmaSuffixes(connection, entries);
-  writeForms(connection, entries);
+  writeForms(connection, content, entries);
   writeCompoundParts(connection, entries);
 }
 

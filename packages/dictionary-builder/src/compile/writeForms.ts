@@ -1,24 +1,31 @@
-import { foldText, removeReflexivePronoun } from '@wortfarbe/dictionary';
+import { ALTERNATIVE_SPELLING_KEY, foldText, removeReflexivePronoun } from '@wortfarbe/dictionary';
 import { listSearchForms, type SearchForm } from '@wortfarbe/german-grammar';
 import type { Database as Connection } from 'better-sqlite3';
 
+import type { Content } from '../content/readContent';
 import type { RankedEntry } from './rankEntries';
 import { createLookupTable, writeInBatches } from './rowWriter';
 
 /** A query loses its auxiliary, `am` and `sich`, so the index needs none of them. */
-function listIndexedForms(entry: RankedEntry): SearchForm[] {
+function listIndexedForms(entry: RankedEntry, spellings: string[] = []): SearchForm[] {
   const seenForms = new Set([removeReflexivePronoun(entry.lemma)]);
   return listSearchForms(entry)
     .filter(({ formKey }) => !formKey.startsWith('perfect.'))
     .map(({ form, formKey }) => ({ form: form.replace(/^am /, ''), formKey }))
+    .concat(spellings.map((form) => ({ form, formKey: ALTERNATIVE_SPELLING_KEY })))
     .filter(({ form }) => !seenForms.has(form) && seenForms.add(form));
 }
 
-export function writeForms(connection: Connection, entries: readonly RankedEntry[]): void {
+export function writeForms(
+  connection: Connection,
+  content: Content,
+  entries: readonly RankedEntry[],
+): void {
+  const spellingsById = new Map(content.spellings.map(({ row }) => [row.id, row.spellings]));
   const getFormKeyId = createLookupTable(connection, 'form_keys');
   writeInBatches(connection, 'forms', (writeForm) => {
     for (const entry of entries) {
-      for (const { form, formKey } of listIndexedForms(entry)) {
+      for (const { form, formKey } of listIndexedForms(entry, spellingsById.get(entry.id))) {
         const key = foldText(form);
         writeForm(key, entry.rank, getFormKeyId(formKey), form === key ? '' : form);
       }

@@ -6,6 +6,7 @@ import { readArticleRules, type ArticleRule } from '../rules';
 import { textCell } from './commonColumns';
 import { readAllEntries, type ContentEntry } from './entryRows';
 import { cellExampleRowSchema } from './pronounRows';
+import { spellingRowSchema } from './spellingRows';
 import { readTexts, type TextRow } from './textRows';
 import {
   coreTranslationRowSchema,
@@ -25,6 +26,7 @@ export interface Content {
   importedTranslations: Located<z.infer<typeof importedTranslationRowSchema>>[];
   examples: Located<z.infer<typeof exampleRowSchema>>[];
   cellExamples: Located<z.infer<typeof cellExampleRowSchema>>[];
+  spellings: Located<z.infer<typeof spellingRowSchema>>[];
   categories: Located<z.infer<typeof categoryRowSchema>>[];
   texts: Located<TextRow>[];
   rules: ArticleRule[];
@@ -40,6 +42,7 @@ export function readContent(directory: string): Content {
     importedTranslations: readRows('translations/imported', importedTranslationRowSchema),
     examples: readRows('examples', exampleRowSchema),
     cellExamples: readRows('cell-examples', cellExampleRowSchema),
+    spellings: readRows('spellings', spellingRowSchema),
     categories: readTsvFile(path.join(directory, 'categories.tsv'), categoryRowSchema),
     texts: readTexts(directory),
     rules: readArticleRules(directory),

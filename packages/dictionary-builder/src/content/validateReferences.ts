@@ -100,12 +100,13 @@ function validateTexts(content: Content, entriesById: EntriesById): void {
 
 /** Checks what rows say about each other, and throws a ContentError for the first violation. */
 export function validateReferences(content: Content): void {
-  const { entries, coreTranslations, importedTranslations, examples } = content;
+  const { entries, coreTranslations, importedTranslations, examples, spellings } = content;
   const entriesById = new Map(entries.map(({ row }) => [row.id, row]));
   validateEntries(content);
   validateUniqueIds(coreTranslations);
   validateUniqueIds(importedTranslations);
-  for (const reference of [...coreTranslations, ...importedTranslations, ...examples]) {
+  validateUniqueIds(spellings);
+  for (const reference of [coreTranslations, importedTranslations, examples, spellings].flat()) {
     resolveEntry(reference, entriesById);
   }
   validateCellExamples(content, entriesById);

@@ -151,3 +151,15 @@ describe('the reason for a match', () => {
     });
   });
 });
+
+describe('alternative spellings', () => {
+  it('finds the entry of an abbreviation, without naming a table cell', async () => {
+    expect((await search('Whg.')).results).toMatchObject([
+      { lemma: 'Wohnung', match: { kind: 'lemma', range: null } },
+    ]);
+  });
+
+  it('does not match a prefix of an abbreviation', async () => {
+    expect(await findLemmas('Wh')).toEqual([]);
+  });
+});

@@ -2,6 +2,7 @@ import { inflectEntry, type EntryGrammar } from '@wortfarbe/german-grammar';
 
 import { parseGrammar } from '../entries/storedGrammar';
 import type { EntrySummary } from '../entries/types';
+import { ALTERNATIVE_SPELLING_KEY } from '../schema';
 import { findMatchRange } from '../text/findMatchRange';
 import { listGermanKeys } from '../text/indexKeys';
 import type { ParsedQuery } from './parseQuery';
@@ -44,6 +45,9 @@ function describeForm(row: MatchRow, entry: EntrySummary, query: ParsedQuery): F
 
 /** Says why `entry` matched `query`. */
 export function describeMatch(row: MatchRow, entry: EntrySummary, query: ParsedQuery): SearchMatch {
+  if (row.formKey === ALTERNATIVE_SPELLING_KEY) {
+    return { kind: 'lemma', range: null };
+  }
   if (row.tier === 'form') {
     return describeForm(row, entry, query);
   }

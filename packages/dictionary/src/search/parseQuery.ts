@@ -15,6 +15,8 @@ import {
 
 const OUTER_PUNCTUATION = /^[^\p{L}\p{N}%_]+|[^\p{L}\p{M}\p{N}%_]+$/gu;
 const CONTRACTED_ES = /'s\b/g;
+/** The number in `45-jährig`. */
+const LEADING_NUMBER = /^\d+-?(?=\p{L}{4})/u;
 const NON_FINITE_ENDING = /(?:t|en|an|ln|rn)$/;
 const MIN_JOINED_WORD_LENGTH = 3;
 const MAX_WORD_READING_COUNT = 6;
@@ -90,6 +92,7 @@ function listExpectedFacets(words: Reading[], core: Reading): Facet[] {
 function interpretGerman(whole: Reading): Interpretation {
   const words = whole.text
     .replace(CONTRACTED_ES, ' es')
+    .replace(LEADING_NUMBER, '')
     .split(' ')
     .map((word) => createGermanReading(word.replace(OUTER_PUNCTUATION, '')))
     .filter((word) => word.key !== '');

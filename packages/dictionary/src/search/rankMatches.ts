@@ -1,3 +1,4 @@
+import type { CefrLevel } from '../classifications';
 import { hasFacet } from '../facets';
 import { SENSE_SEPARATOR } from '../schema';
 import { normalizeText } from '../text/foldText';
@@ -12,6 +13,8 @@ import { getParticipleKey } from './matchSources';
 import { compareBy, removeRepeatedRanks } from './ordering';
 import type { ParsedQuery, Reading } from './parseQuery';
 import type { MatchRow } from './selectMatches';
+
+const SensePriority = { commonMain: 0, everyday: 1, rareMain: 2, minor: 3 } as const;
 
 const getRank = (row: MatchRow) => row.rank;
 const isMinorSense = (row: MatchRow) => row.sense > 0;
@@ -100,6 +103,15 @@ function identifySubstringSense(row: MatchRow): MatchRow {
   return sense > 0 ? { ...row, sense } : row;
 }
 
+/** Every translation of an A1 or A2 word is an everyday sense: `bike` is Fahrrad before Radl. */
+function getSensePriority(row: MatchRow): number {
+  const hasLevel = (...levels: CefrLevel[]) => levels.some((level) => hasFacet(row.facets, level));
+  if (isMinorSense(row)) {
+    return hasLevel('A1', 'A2') ? SensePriority.everyday : SensePriority.minor;
+  }
+  return hasLevel('C1', 'C2') ? SensePriority.rareMain : SensePriority.commonMain;
+}
+
 function rankTranslationMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[] {
   const compareRows = compareBy(isMinorSense, getRank);
   const rankReading = (reading: Reading) =>
@@ -108,7 +120,7 @@ function rankTranslationMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[
         (row) => !getMatchedSense(row).includes(query.clarifier),
         (row) => countMissingFacets(row, query),
         (row) => contradictsTypedMarks(row, reading),
-        isMinorSense,
+        getSensePriority,
         getRank,
       ),
     );

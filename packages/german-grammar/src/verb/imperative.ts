@@ -25,7 +25,10 @@ function getSingularImperative(parts: VerbParts): VerbWord[] {
   const { baseInfinitive } = parts;
   const raisedStem = findRaisedStem(parts);
   if (raisedStem) {
-    return addEndings(raisedStem, '');
+    // `siehe` introduces a reference in a text: siehe Seite 3.
+    const isPlainSehen =
+      baseInfinitive === 'sehen' && !parts.particle && !parts.complement && !parts.reflexiveCase;
+    return isPlainSehen ? addEndings(raisedStem, '', 'e') : addEndings(raisedStem, '');
   }
   const stem = getVerbStem(baseInfinitive);
   // Stems in d or t need no linking -e if they change their vowel: halte or halt, but arbeite.

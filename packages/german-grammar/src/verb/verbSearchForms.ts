@@ -49,6 +49,12 @@ function listImperativeForms(parts: VerbParts): SearchForm[] {
   );
 }
 
+/** The participle of werden loses its ge- in the passive: ist gebaut worden. */
+function listPassiveParticiples(parts: VerbParts): SearchForm[] {
+  const isPlainWerden = parts.baseInfinitive === 'werden' && !parts.particle && !parts.complement;
+  return isPlainWerden ? [{ form: 'worden', formKey: 'participle2' }] : [];
+}
+
 /**
  * The distinct forms by which a reader may look a verb up, without subject and reflexive pronoun.
  * A form that fills several cells gets the key of the most common one.
@@ -60,6 +66,7 @@ export function listVerbSearchForms(parts: VerbParts): SearchForm[] {
     { form: addComplement(joinSegments(markInfinitive(parts))), formKey: 'infinitive1' },
     ...listTenseForms(parts, ['present']),
     ...participles.map((form) => ({ form, formKey: 'participle2' })),
+    ...listPassiveParticiples(parts),
     ...listTenseForms(parts, ['preterite', 'subjunctive2']),
     ...listImperativeForms(parts),
     ...listTenseForms(parts, ['subjunctive1']),
