@@ -39,8 +39,12 @@ export function openNodeDatabase(filePath: string, { readOnly = false } = {}): D
     memoMethod: (sql) => prepareRowReader(connection, sql),
   });
   const runStatements = connection.transaction((statements: readonly SqlStatement[]) => {
+    const preparedStatements = new LRUCache<string, Sqlite.Statement>({
+      max: STATEMENT_CACHE_SIZE,
+      memoMethod: (sql) => connection.prepare(sql),
+    });
     for (const { sql, parameters = [] } of statements) {
-      connection.prepare(sql).run(parameters.map(bindByType));
+      preparedStatements.memo(sql).run(parameters.map(bindByType));
     }
   });
   return {
