@@ -1,6 +1,7 @@
 import { findSupportedLanguage } from '../../src/i18n/languages';
 import { AppPage } from '../e2e/AppPage';
-import { test } from '../e2e/fixtures';
+import { expect, test } from '../e2e/fixtures';
+import { findControlDefects, findTextDefects } from './auditPage';
 import { scenes } from './scenes';
 
 /** Longer than the search debounce plus any transition. */
@@ -17,6 +18,8 @@ for (const [sceneName, playScene] of Object.entries(scenes)) {
       capture: async (name) => {
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+        const defects = [...(await findControlDefects(page)), ...(await findTextDefects(page))];
+        expect.soft(defects, `defects in ${name}`).toEqual([]);
       },
     });
   });

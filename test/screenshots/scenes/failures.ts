@@ -1,3 +1,4 @@
+import { routeToDamagedDictionary } from '../routeToDamagedDictionary';
 import type { Scenes } from '../scene';
 
 export const failureScenes: Scenes = {
@@ -19,6 +20,18 @@ export const failureScenes: Scenes = {
     await app.page.reload();
     await app.getButton(app.t('common.retry')).waitFor();
     await capture('startup-user-data-error');
+  },
+
+  async 'damaged-entries'({ app, capture }) {
+    await routeToDamagedDictionary(app.page, { missingLemma: 'Apfel', unreadableLemma: 'Hund' });
+    await app.open();
+    await app.openEntry('der Apfel');
+    await app.page.getByText(app.t('entry.missing.title')).waitFor();
+    await capture('entry-missing');
+    await app.getButton(app.t('common.back')).last().click();
+    await app.openEntry('der Hund');
+    await app.getButton(app.t('common.retry')).waitFor();
+    await capture('entry-load-error');
   },
 
   async 'render-error'({ app, capture }) {
