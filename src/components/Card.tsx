@@ -11,7 +11,7 @@ export function Card({
   return <View {...props} style={[styles.card, isPadded && styles.padded, style]} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 

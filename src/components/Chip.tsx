@@ -48,9 +48,11 @@ export function ChipGroup(props: ViewProps): ReactElement {
 const useStyles = createStyles((colors) => ({
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   chip: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.chip,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

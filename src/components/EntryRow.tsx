@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { useSetting } from '../hooks/useSettings';
 import type { AppNavigation } from '../navigation/types';
-import { createStyles, spacing } from '../theme';
+import { createStyles, spacing, useTextScale } from '../theme';
 import { formatHeadword } from '../utils/articles';
 import { removeGermanMarkup } from '../utils/germanMarkup';
 import { mapRangeToHyphenated } from '../utils/softHyphens';
@@ -16,9 +16,12 @@ import { RichText } from './RichText';
 import { Tag } from './Tag';
 import { Text } from './Text';
 
+/** A longer word type is abbreviated, so that the translation fits beside it. */
+const MAX_WORD_TYPE_LENGTH = 13;
+
 interface RowPressableProps extends Pick<
   PressableProps,
-  'role' | 'aria-label' | 'style' | 'children'
+  'role' | 'aria-label' | 'accessibilityLabel' | 'style' | 'children'
 > {
   onPress: () => void;
 }
@@ -59,6 +62,13 @@ export function EntryRow({
   const wordType = t(
     entry.isPluralOnly ? 'common.pluralOnly' : `common.wordTypes.${entry.wordType}`,
   );
+  const shortWordType =
+    wordType.length > MAX_WORD_TYPE_LENGTH && !entry.isPluralOnly
+      ? t(`common.wordTypeBadges.${entry.wordType}`)
+      : wordType;
+  const { isStacked } = useTextScale();
+  const badge = <EntryBadge entry={entry} />;
+  const endTag = action ? null : <Tag text={tag} />;
   const label = [
     formatHeadword(entry),
     wordType,
@@ -74,15 +84,25 @@ export function EntryRow({
         <PressableComponent
           role="button"
           aria-label={label}
+          // The Pressable of react-native-gesture-handler ignores aria-label on phones.
+          accessibilityLabel={label}
           onPress={() => navigation.push('Entry', { entryId: entry.id, formKey })}
           style={({ pressed }) => [
             styles.content,
+            isStacked && styles.stackedContent,
             action ? styles.contentBeforeAction : null,
             pressed && styles.pressed,
           ]}
         >
-          <EntryBadge entry={entry} />
-          <View style={styles.main}>
+          {isStacked ? (
+            <View style={styles.badges}>
+              {badge}
+              {endTag}
+            </View>
+          ) : (
+            badge
+          )}
+          <View style={!isStacked && styles.main}>
             <HighlightedText
               text={entry.hyphenatedLemma}
               range={lemmaRange && mapRangeToHyphenated(entry.hyphenatedLemma, lemmaRange)}
@@ -96,21 +116,23 @@ export function EntryRow({
             />
             <View style={styles.details}>
               <Text size="caption" color="textMuted">
-                {wordType} ·
+                {shortWordType} ·
               </Text>
-              <HighlightedText
-                text={translation.text}
-                range={matchedTranslation?.range}
-                language={translation.language}
-                size="caption"
-                color="textMuted"
-                style={styles.translation}
-              />
-              {translation.language === 'en' && translationLanguage !== 'en' && <EnglishMark />}
+              <View style={styles.translation}>
+                <HighlightedText
+                  text={translation.text}
+                  range={matchedTranslation?.range}
+                  language={translation.language}
+                  size="caption"
+                  color="textMuted"
+                  style={styles.translationText}
+                />
+                {translation.language === 'en' && translationLanguage !== 'en' && <EnglishMark />}
+              </View>
             </View>
             {note !== undefined && <RichText text={note} size="caption" color="textMuted" />}
           </View>
-          {action ? null : <Tag text={tag} />}
+          {!isStacked && endTag}
         </PressableComponent>
       </View>
       {action ? <View style={styles.action}>{action}</View> : null}
@@ -128,9 +150,12 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + spacing.xs / 2,
   },
+  stackedContent: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
+  badges: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   contentBeforeAction: { paddingEnd: 0 },
   pressed: { backgroundColor: colors.surfaceVariant },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  translation: { flexShrink: 1 },
+  translation: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  translationText: { flexShrink: 1, minWidth: 0 },
   action: { paddingEnd: spacing.xs },
 }));

@@ -1,8 +1,10 @@
 import { ARTICLE_BY_GENDER, GENDERS, type Gender } from '@wortfarbe/german-grammar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from '../theme';
+import { StyleSheet } from 'react-native';
+import { spacing, useTheme } from '../theme';
 import { Chip } from './Chip';
+import { DirectionView } from './DirectionView';
 
 interface GenderChipsProps {
   selectedGender: Gender | undefined;
@@ -14,7 +16,7 @@ export function GenderChips({ selectedGender, onChange }: GenderChipsProps): Rea
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <>
+    <DirectionView direction="ltr" style={styles.row}>
       {GENDERS.map((gender) => {
         const isSelected = gender === selectedGender;
         const article = ARTICLE_BY_GENDER[gender];
@@ -35,6 +37,8 @@ export function GenderChips({ selectedGender, onChange }: GenderChipsProps): Rea
           />
         );
       })}
-    </>
+    </DirectionView>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.sm } });

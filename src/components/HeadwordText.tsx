@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { fontSizes, sizes } from '../theme';
+import { fontSizes, MAX_HEADING_FONT_SCALE, sizes, useTextScale } from '../theme';
 import { listArticles, type Headword } from '../utils/articles';
 import { fitFontSize } from '../utils/fitFontSize';
 import { GermanText, Span, type TextProps } from './Text';
 
 /** The articles of `headword` in their colours, followed by a space. Goes inside a GermanText. */
-export function ArticleSpans({ headword }: { headword: Headword }): ReactElement {
+function ArticleSpans({ headword }: { headword: Headword }): ReactElement {
   const articles = listArticles(headword);
   return (
     <>
@@ -26,13 +26,14 @@ export function useHeadwordSize(
   reservedWidth: number,
   maxSize: number = fontSizes.headword,
 ): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useTextScale();
   const availableWidth = (Math.min(width, sizes.contentWidth) - reservedWidth) / fontScale;
   return fitFontSize({
     text,
     availableWidth,
     minSize: fontSizes.caption,
-    maxSize,
+    maxSize: maxSize * Math.min(1, MAX_HEADING_FONT_SCALE / fontScale),
   });
 }
 

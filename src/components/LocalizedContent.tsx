@@ -48,7 +48,7 @@ export function EnglishMark(): ReactElement {
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, flexShrink: 1 },
   centered: { justifyContent: 'center' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   mark: {
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,

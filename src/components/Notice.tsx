@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { createStyles, radii, spacing } from '../theme';
+import { removeGermanMarkup } from '../utils/germanMarkup';
 import { Icon, type IconName } from './Icon';
 import { RichText } from './RichText';
 
@@ -19,6 +20,12 @@ export function Notice({
   icon = isWarning ? 'circle-alert' : 'info',
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isWarning && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(removeGermanMarkup(text));
+    }
+  }, [isWarning, text]);
   return (
     <View
       role={isWarning ? 'alert' : 'status'}
@@ -46,5 +53,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   inline: { padding: spacing.xs, backgroundColor: 'transparent' },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 }));

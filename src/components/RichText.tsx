@@ -30,7 +30,7 @@ export function RichText({
         span.isGerman ? (
           <Span key={spanIndex} weight="medium">
             {isolateStart}
-            {hasArticleColors ? colorArticles(span.text) : span.text}
+            {hasArticleColors ? colorArticles(joinSuffixes(span.text)) : joinSuffixes(span.text)}
             {isolateEnd}
           </Span>
         ) : (
@@ -40,6 +40,11 @@ export function RichText({
       {children}
     </Text>
   );
+}
+
+/** Adds a word joiner, so that no line ends with the hyphen of a suffix such as "-ung". */
+function joinSuffixes(germanText: string): string {
+  return germanText.replace(/(^| )-/g, '$&\u2060');
 }
 
 function colorArticles(germanText: string): ReactElement[] {

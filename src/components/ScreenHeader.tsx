@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../theme';
+import { MAX_HEADING_FONT_SCALE, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,14 +15,7 @@ interface HeaderProps {
 export function TitleHeader({ title, action }: HeaderProps): ReactElement {
   return (
     <View style={styles.titleHeader}>
-      <Text
-        role="heading"
-        size="title"
-        typeface="serif"
-        weight="medium"
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
+      <Text role="heading" size="title" typeface="serif" weight="medium" style={styles.title}>
         {title}
       </Text>
       {action}
@@ -47,7 +40,12 @@ export function BackHeader({
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" size="large" weight="bold">
+          <Text
+            role="heading"
+            size="large"
+            weight="bold"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

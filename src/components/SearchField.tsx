@@ -2,7 +2,16 @@ import { MAX_QUERY_LENGTH } from '@wortfarbe/dictionary';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { createStyles, fontSizes, getFontStyle, radii, sizes, spacing, useTheme } from '../theme';
+import {
+  createStyles,
+  fontSizes,
+  getFontStyle,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '../theme';
 import { useDirection } from './DirectionView';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -32,7 +41,7 @@ export function SearchField({ label, value, onChange, accessory }: SearchFieldPr
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, sizes, spacing } from '../theme';
+import { createStyles, radii, sizes, spacing, useTextScale } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const size = useTextScale().isNarrow ? 'caption' : 'body';
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -36,7 +37,12 @@ export function SegmentedControl<Value extends string | number>({
             style={[styles.target, { minWidth: `${EVEN_WIDTH_PERCENTAGE / options.length}%` }]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text weight="medium" color={isSelected ? 'text' : 'textMuted'} isCentered>
+              <Text
+                size={size}
+                weight="medium"
+                color={isSelected ? 'text' : 'textMuted'}
+                isCentered
+              >
                 {option.label}
               </Text>
             </View>
@@ -57,7 +63,6 @@ const useStyles = createStyles((colors) => ({
   },
   target: {
     flexGrow: 1,
-
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,

@@ -8,6 +8,8 @@ import {
   fontSizes,
   getFontStyle,
   getSizeStyle,
+  MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
   useTheme,
   type Colors,
   type TextSize,
@@ -51,10 +53,12 @@ export function Text({
   const layoutDirection = useDirection();
   const textLanguage = language ?? interfaceLanguage;
   const [isolateStart, isolateEnd] = getIsolates(getDirection(textLanguage), layoutDirection);
+  const isHeadingSize = typeof size !== 'number' && fontSizes[size] >= fontSizes.heading;
+  const maxFontScale = isHeadingSize ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <NativeText
       accessibilityLanguage={textLanguage}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         getFontStyle(typeface, weight, textLanguage),

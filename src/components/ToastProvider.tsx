@@ -9,7 +9,7 @@ import {
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, durationsMs, radii, sizes, spacing } from '../theme';
+import { createStyles, durationsMs, radii, sizes, spacing, useTextScale } from '../theme';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { RichText } from './RichText';
 import { Text } from './Text';
@@ -41,6 +41,8 @@ export function useDismissActionToast(): () => void {
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useTextScale();
+  const bottom = insets.bottom + BOTTOM_OFFSET + sizes.button * (fontScale - 1);
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -61,10 +63,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View
-          pointerEvents="box-none"
-          style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-        >
+        <View pointerEvents="box-none" style={[styles.anchor, { bottom }]}>
           <Animated.View
             role="alert"
             entering={FadeIn.duration(durationsMs.short)}

@@ -3,3 +3,4 @@ export * from './ThemeContext';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './typography';
+export * from './useTextScale';

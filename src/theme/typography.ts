@@ -12,6 +12,10 @@ export const fontSizes = {
   micro: 11,
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+/** Text that is already large grows less, as in the text styles of iOS and Android. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
+
 export type TextSize = keyof typeof fontSizes;
 export type TextWeight = 'regular' | 'medium' | 'bold';
 export type Typeface = 'sans' | 'serif';

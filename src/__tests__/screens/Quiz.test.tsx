@@ -78,7 +78,7 @@ describe('after the answer', () => {
   test('the rule is explained', async () => {
     await openQuiz(['Zeitung']);
     await press('button', 'der');
-    expect(screen.getByText('Nouns ending in -ung take die.')).toBeOnTheScreen();
+    expect(screen.getByText('Nouns ending in -\u2060ung take die.')).toBeOnTheScreen();
   });
 
   test('a noun that breaks its rule is called an exception', async () => {

@@ -1,10 +1,12 @@
 import type { MarkedForm } from '@wortfarbe/german-grammar';
 import { useWindowDimensions } from 'react-native';
-import { fontSizes, getSizeStyle, sizes, spacing } from '../../theme';
+import { fontSizes, getSizeStyle, sizes, spacing, useTextScale } from '../../theme';
 import type { TableHeading, TableRow } from './types';
 
 /** Approximate advances of Literata and Inter in em. The first matching pattern applies. */
 const LETTER_WIDTHS: [pattern: RegExp, width: number][] = [
+  // Devanagari signs above and below a letter.
+  [/[\u0900-\u0902\u093c]|[\u0941-\u0948]|\u094d/, 0],
   [/[ .ijl]/, 0.3],
   [/[ft/I]/, 0.39],
   [/[crsz]/, 0.49],
@@ -13,7 +15,6 @@ const LETTER_WIDTHS: [pattern: RegExp, width: number][] = [
   [/[hnuü]/, 0.64],
 ];
 const DEFAULT_LETTER_WIDTH = 0.58;
-const MAX_FONT_SCALE = 2;
 
 export interface Density {
   fontSize: number;
@@ -44,10 +45,11 @@ export interface TableViewport {
 
 /** The inner size of a full-width card. */
 export function useTableViewport(): TableViewport {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useTextScale();
   return {
     width: Math.min(width, sizes.contentWidth) - 2 * (spacing.lg + sizes.border),
-    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+    fontScale,
   };
 }
 

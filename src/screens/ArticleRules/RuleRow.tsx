@@ -12,7 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useInterfaceLanguage } from '../../i18n/useInterfaceLanguage';
 import type { AppNavigation } from '../../navigation/types';
-import { createStyles, sizes, spacing } from '../../theme';
+import { createStyles, sizes, spacing, useTextScale } from '../../theme';
 import { removeGermanMarkup } from '../../utils/germanMarkup';
 import { getReliabilityPercentage } from '../../utils/ruleReliability';
 
@@ -20,6 +20,7 @@ export function RuleRow({ rule }: { rule: ArticleRule }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation<AppNavigation>();
+  const { isStacked } = useTextScale();
   const reliability = useFormatters().formatPercentage(getReliabilityPercentage(rule));
   const exceptions = t('rules.exceptionCount', { exceptionCount: rule.exceptionCount });
   const label = [
@@ -34,7 +35,7 @@ export function RuleRow({ rule }: { rule: ArticleRule }): ReactElement {
     <Touchable
       label={label}
       onPress={() => navigation.push('ArticleRule', { slug: rule.slug })}
-      style={styles.row}
+      style={[styles.row, isStacked && styles.stackedRow]}
       pressedStyle={styles.pressed}
     >
       <View style={styles.badge}>
@@ -44,18 +45,22 @@ export function RuleRow({ rule }: { rule: ArticleRule }): ReactElement {
           <Icon name="link" color="textMuted" />
         )}
       </View>
-      <View style={styles.texts}>
+      <View style={isStacked ? styles.stackedTexts : styles.texts}>
         <LocalizedContent
           content={rule.title}
           requestedLanguage={useInterfaceLanguage()}
           size="large"
         />
-        <Text size="caption" color="textMuted">
-          {exceptions}
-        </Text>
+        <View style={styles.figures}>
+          <Text size="caption" weight="bold">
+            {reliability}
+          </Text>
+          <Text size="caption" color="textMuted">
+            {exceptions}
+          </Text>
+        </View>
       </View>
-      <Text weight="bold">{reliability}</Text>
-      <Icon name="chevron-right" color="textMuted" />
+      {!isStacked && <Icon name="chevron-right" color="textMuted" />}
     </Touchable>
   );
 }
@@ -70,5 +75,8 @@ const useStyles = createStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.surfaceVariant },
   badge: { minWidth: sizes.badgeWidth, alignItems: 'center', marginEnd: spacing.xs },
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-start' },
   texts: { flex: 1 },
+  stackedTexts: { alignSelf: 'stretch' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import { PlayButton } from '../../components/PlayButton';
 import { RichText } from '../../components/RichText';
 import { Tag } from '../../components/Tag';
 import { GermanText } from '../../components/Text';
-import { fontSizes, sizes, spacing } from '../../theme';
+import { fontSizes, sizes, spacing, useTextScale } from '../../theme';
 import { formatSpokenHeadword } from '../../utils/articles';
 import { describeEntry } from './describeEntry';
 
@@ -18,19 +18,24 @@ const SCREEN_PADDING = 2 * spacing.lg;
 
 export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useTextScale();
   const sizeBesideButton = useHeadwordSize(
     entry.lemma,
     SCREEN_PADDING + sizes.touchTarget + spacing.sm,
   );
   const sizeAtFullWidth = useHeadwordSize(entry.lemma, SCREEN_PADDING);
   // A long word takes the full width, and the play button moves down beside the details.
-  const isLongWord = sizeBesideButton < fontSizes.title;
+  const isLongWord = sizeBesideButton * fontScale < fontSizes.title;
+  // A word that fits only at the smallest size, or not at all, is hyphenated instead.
+  const isHyphenated = sizeAtFullWidth <= fontSizes.caption;
+  const longWordSize = isHyphenated ? fontSizes.lemma : sizeAtFullWidth;
   const headword = (
     <HeadwordText
       role="heading"
-      headword={entry}
+      headword={isHyphenated ? { ...entry, lemma: entry.hyphenatedLemma } : entry}
+      android_hyphenationFrequency={isHyphenated ? 'normal' : 'none'}
       weight="bold"
-      size={isLongWord ? sizeAtFullWidth : sizeBesideButton}
+      size={isLongWord ? longWordSize : sizeBesideButton}
     />
   );
   return (

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSetting } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useTextScale } from '../../theme';
 
 const LIST_SEPARATORS: Partial<Record<Language, string>> = {
   ar: '، ',
@@ -22,6 +22,7 @@ const LIST_SEPARATORS: Partial<Record<Language, string>> = {
 export function TranslationsCard({ translations }: Pick<Entry, 'translations'>): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { isStacked } = useTextScale();
   const requestedLanguage = useSetting('translationLanguage');
   const languages = LANGUAGES.filter((language) => translations[language] !== undefined);
   const shownLanguage = languages.includes(requestedLanguage) ? requestedLanguage : 'en';
@@ -32,8 +33,8 @@ export function TranslationsCard({ translations }: Pick<Entry, 'translations'>):
     : t('entry.translations.showAll', { total: languages.length });
   return (
     <RowGroup>
-      <View style={styles.summary}>
-        <View style={styles.translation}>
+      <View style={isStacked ? styles.stackedSummary : styles.summary}>
+        <View style={!isStacked && styles.translation}>
           <LocalizedContent
             content={{ text: joinTranslations(shownLanguage), language: shownLanguage }}
             requestedLanguage={requestedLanguage}
@@ -45,7 +46,7 @@ export function TranslationsCard({ translations }: Pick<Entry, 'translations'>):
             label={toggleLabel}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.toggle}
+            style={[styles.toggle, !isStacked && styles.toggleBeside]}
           >
             <Text size="caption" color="textMuted" style={styles.shrinkable}>
               {toggleLabel}
@@ -61,16 +62,16 @@ export function TranslationsCard({ translations }: Pick<Entry, 'translations'>):
       {isExpanded && (
         <View style={styles.list}>
           {languages.map((language) => (
-            <View key={language} accessible style={styles.languageRow}>
+            <View key={language} accessible style={!isStacked && styles.languageRow}>
               <Text
                 size="caption"
                 color="textMuted"
                 language={language}
-                style={styles.languageName}
+                style={!isStacked && styles.languageName}
               >
                 {LANGUAGE_NAMES[language]}
               </Text>
-              <Text language={language} style={styles.languageText}>
+              <Text language={language} style={!isStacked && styles.languageText}>
                 {joinTranslations(language)}
               </Text>
             </View>
@@ -95,14 +96,15 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
   },
+  stackedSummary: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   translation: { flex: 1, paddingVertical: spacing.md },
   toggle: {
-    maxWidth: '45%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
   },
+  toggleBeside: { maxWidth: '45%' },
   shrinkable: { flexShrink: 1 },
   list: { gap: spacing.md, padding: spacing.lg },
   languageRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

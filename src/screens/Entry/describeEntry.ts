@@ -76,5 +76,5 @@ function listTraits(entry: Entry, forms: MarkedForms, t: TFunction): Trait[] {
 export function describeEntry(entry: Entry, forms: MarkedForms, t: TFunction): string {
   return [t(`common.wordTypes.${entry.wordType}`), ...listTraits(entry, forms, t)]
     .filter(Boolean)
-    .join(' · ');
+    .join(`${NO_BREAK_SPACE}· `);
 }

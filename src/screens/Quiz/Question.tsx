@@ -1,5 +1,5 @@
 import type { QuizNoun } from '@wortfarbe/dictionary';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { useSetting } from '../../hooks/useSettings';
 import { useSpeech } from '../../hooks/useSpeech';
 import type { QuizAnswer } from '../../quiz/types';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useTextScale } from '../../theme';
 import { formatSpokenHeadword } from '../../utils/articles';
 import { AnswerButtons } from './AnswerButtons';
 import { Feedback } from './Feedback';
@@ -15,7 +15,7 @@ import { NounCard } from './NounCard';
 import { useQuestionFlow } from './useQuestionFlow';
 
 /** Kept free below the card, so that the feedback moves nothing when it appears. */
-const FEEDBACK_HEIGHT = 132;
+const FEEDBACK_HEIGHTS = { regular: 132, narrow: 168 };
 
 interface QuestionProps {
   noun: QuizNoun;
@@ -41,9 +41,23 @@ export function Question({ noun, answer, isPaused }: QuestionProps): ReactElemen
   const spokenText = answer ? formatSpokenHeadword(noun) : noun.lemma;
   useAutoplay(spokenText);
   const advanceIfAllowed = answer && !isInputLocked ? advance : undefined;
+  const scrollRef = useRef<ScrollView>(null);
+  const feedbackHeight = FEEDBACK_HEIGHTS[useTextScale().isNarrow ? 'narrow' : 'regular'];
+
+  // Scrolls only if the feedback exceeds feedbackHeight, as it does with large text.
+  function revealFeedback(): void {
+    if (answer) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    } else {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }
+
   return (
     <>
       <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={revealFeedback}
         onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
         contentContainerStyle={styles.scrollContent}
       >
@@ -52,7 +66,7 @@ export function Question({ noun, answer, isPaused }: QuestionProps): ReactElemen
             noun={noun}
             isAnswered={answer !== undefined}
             spokenText={spokenText}
-            minHeight={Math.max(0, bodyHeight - FEEDBACK_HEIGHT)}
+            minHeight={Math.max(0, bodyHeight - feedbackHeight)}
           />
           <Feedback noun={noun} answer={answer} />
         </Pressable>

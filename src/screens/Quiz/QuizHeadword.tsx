@@ -1,11 +1,11 @@
 import type { QuizNoun } from '@wortfarbe/dictionary';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { DirectionView } from '../../components/DirectionView';
 import { useHeadwordSize } from '../../components/HeadwordText';
 import { GermanText, Span } from '../../components/Text';
-import { createStyles, durationsMs, getSizeStyle, sizes, spacing, useTheme } from '../../theme';
+import { createStyles, durationsMs, getSizeStyle, sizes, spacing, useTextScale } from '../../theme';
 import { formatHeadword, listArticles } from '../../utils/articles';
 
 const ARTICLE_WIDTH_EM = 1.8;
@@ -20,8 +20,7 @@ export function QuizHeadword({
   isAnswered: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useTextScale();
   const size = useHeadwordSize(noun.lemma, CARD_INSET);
   const articles = listArticles(noun);
   const [gender] = noun.genders;
@@ -61,7 +60,7 @@ export function QuizHeadword({
       </View>
       <GermanText size={size} weight="medium" isCentered style={styles.lemma}>
         {noun.lemma.slice(0, stemLength)}
-        <Span style={[styles.ending, gender && { textDecorationColor: colors.genderText[gender] }]}>
+        <Span color={gender} style={styles.ending}>
           {noun.lemma.slice(stemLength)}
         </Span>
       </GermanText>

@@ -8,6 +8,7 @@ import { LoadingView, StateView } from '../../components/StateView';
 import { useCategories } from '../../hooks/useCategories';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useInterfaceLanguage } from '../../i18n/useInterfaceLanguage';
 
 export function CategorySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -15,9 +16,10 @@ export function CategorySheet({ onClose }: { onClose: () => void }): ReactElemen
   const updateSettings = useUpdateSettings();
   const { data: categories = [], isPending } = useCategories();
   const [query, setQuery] = useState('');
+  const collator = new Intl.Collator(useInterfaceLanguage());
   const options = categories
     .filter(({ name }) => foldText(name.text).includes(foldText(query)))
-    .sort((first, second) => first.name.text.localeCompare(second.name.text, first.name.language))
+    .sort((first, second) => collator.compare(first.name.text, second.name.text))
     .map(({ slug, name, icon, askableNounCount }) => ({
       id: slug,
       label: name.text,

@@ -93,9 +93,15 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
           >
             {t(`quiz.results.${getRating(getPercentage(score))}`)}
           </Text>
-          <Text color="textMuted" isCentered>
-            {describeOrigin(quiz)} · {t('quiz.results.questionCount', { count: score.answerCount })}
-          </Text>
+          {/* As one right-to-left text, "A1 · 10" would be ordered as a single Latin run. */}
+          <View style={styles.details}>
+            <Text color="textMuted" isCentered>
+              {describeOrigin(quiz)} ·
+            </Text>
+            <Text color="textMuted" isCentered>
+              {t('quiz.results.questionCount', { count: score.answerCount })}
+            </Text>
+          </View>
         </View>
         {isUnsaved && (
           <>
@@ -121,5 +127,11 @@ const styles = StyleSheet.create({
   closeButton: { marginStart: spacing.xs, marginTop: spacing.sm },
   summary: { alignItems: 'center', gap: spacing.xs },
   centered: { flexGrow: 1, justifyContent: 'center' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
   rating: { marginTop: spacing.md },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GenderChips } from '../../components/GenderChips';
+import { useCapitalize } from '../../hooks/useCapitalize';
 import { spacing } from '../../theme';
 import { MenuChip } from './MenuChip';
 
@@ -13,6 +14,7 @@ interface FilterBarProps {
 
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
+  const capitalize = useCapitalize();
   return (
     <ScrollView
       horizontal
@@ -28,7 +30,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
         label={t('search.type')}
         title={t('search.wordType')}
         allLabel={t('search.allTypes')}
-        options={WORD_TYPES.map((id) => ({ id, label: t(`common.wordTypes.${id}`) }))}
+        options={WORD_TYPES.map((id) => ({ id, label: capitalize(t(`common.wordTypes.${id}`)) }))}
         selectedId={filters.wordType}
         onChange={(wordType) => onChange({ ...filters, wordType })}
       />

@@ -7,13 +7,15 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
-import { createStyles, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing, useTextScale } from '../../theme';
 
-export function SearchLanguageButton(): ReactElement {
+/** On a narrow screen it shrinks to the language code, to leave room for the query. */
+export function SearchLanguageButton({ hasQuery }: { hasQuery: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useSetting('searchLanguage');
   const updateSettings = useUpdateSettings();
+  const isAbbreviated = useTextScale().isNarrow && hasQuery;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -23,8 +25,12 @@ export function SearchLanguageButton(): ReactElement {
         style={styles.target}
       >
         <View style={styles.button}>
-          <Text weight="medium" language={language} maxFontSizeMultiplier={1.2}>
-            {LANGUAGE_NAMES[language]}
+          <Text
+            weight="medium"
+            language={isAbbreviated ? 'en' : language}
+            maxFontSizeMultiplier={1.2}
+          >
+            {isAbbreviated ? language.toUpperCase() : LANGUAGE_NAMES[language]}
           </Text>
           <Icon name="chevron-down" size={sizes.iconSmall} />
         </View>

@@ -26,7 +26,7 @@ export function SearchScreen(): ReactElement {
               label={t('search.placeholder')}
               value={query}
               onChange={setQuery}
-              accessory={<SearchLanguageButton />}
+              accessory={<SearchLanguageButton hasQuery={query !== ''} />}
             />
           </View>
           <FilterBar filters={filters} onChange={setFilters} />

@@ -1,17 +1,22 @@
 import type { Language } from '@wortfarbe/dictionary';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { RowGroup } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { LanguageSheet } from '../../components/LanguageSheet';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { saveSettings } from '../../database/settings';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisplayLanguages, useUpdateSettings } from '../../hooks/useSettings';
 import { useUserMutation } from '../../hooks/useUserData';
 import { getDirection, LANGUAGE_NAMES } from '../../i18n/languages';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/hooks';
+
+/** iOS drops a Modal that is presented while another one is still being dismissed. */
+const SHEET_DISMISSAL_MS = Platform.OS === 'ios' ? 500 : 0;
 
 function RestartDialog({
   language,
@@ -56,6 +61,7 @@ export function LanguageSection(): ReactElement {
   const updateSettings = useUpdateSettings();
   const [openSetting, setOpenSetting] = useState<keyof typeof languages | null>(null);
   const [restartLanguage, setRestartLanguage] = useState<Language | null>(null);
+  const isSheetDismissed = useDebouncedValue(restartLanguage, SHEET_DISMISSAL_MS) !== null;
 
   function selectLanguage(setting: keyof typeof languages, language: Language): void {
     if (
@@ -92,7 +98,7 @@ export function LanguageSection(): ReactElement {
           onClose={() => setOpenSetting(null)}
         />
       )}
-      {restartLanguage && (
+      {restartLanguage && isSheetDismissed && (
         <RestartDialog language={restartLanguage} onCancel={() => setRestartLanguage(null)} />
       )}
     </Section>

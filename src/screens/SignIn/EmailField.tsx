@@ -1,7 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { DirectionView } from '../../components/DirectionView';
-import { createStyles, fontSizes, getFontStyle, spacing, useTheme } from '../../theme';
+import {
+  createStyles,
+  fontSizes,
+  getFontStyle,
+  MAX_FONT_SCALE,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { useFieldStyles } from './useFieldStyles';
 
 const MAX_ADDRESS_LENGTH = 254;
@@ -42,7 +49,7 @@ export function EmailField({
         enterKeyHint="send"
         submitBehavior="submit"
         maxLength={MAX_ADDRESS_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder="name@example.com"
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.text}

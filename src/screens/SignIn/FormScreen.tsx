@@ -22,13 +22,7 @@ export function FormScreen({
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen header={<BackHeader />} footer={<Button {...action} />}>
         <ScrollContent>
-          <Text
-            role="heading"
-            size="title"
-            typeface="serif"
-            weight="medium"
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text role="heading" size="title" typeface="serif" weight="medium">
             {title}
           </Text>
           <Text color="textMuted">{message}</Text>

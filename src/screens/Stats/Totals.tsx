@@ -4,12 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme';
+import { spacing, useTextScale } from '../../theme';
 import { getPercentage, type Score } from '../../utils/score';
 
 function Total({ value, label }: { value: string; label: string }): ReactElement {
+  const { isNarrow } = useTextScale();
   return (
-    <Card accessible aria-label={`${value} ${label}`} style={styles.card}>
+    <Card
+      accessible
+      aria-label={`${value} ${label}`}
+      style={[styles.card, isNarrow && styles.narrowCard]}
+    >
       <Text size="heading" typeface="serif" weight="medium">
         {value}
       </Text>
@@ -47,4 +52,5 @@ export function Totals({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flexGrow: 1, minWidth: '28%', padding: spacing.md },
+  narrowCard: { paddingHorizontal: spacing.sm },
 });

@@ -35,7 +35,7 @@ test('the rule note opens the rule', async () => {
 
   await press('button', /-ung/);
 
-  expect(await screen.findByRole('heading', { name: /-ung/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: /-\u2060ung/ })).toBeOnTheScreen();
 });
 
 test('a category chip lists the nouns of that category', async () => {

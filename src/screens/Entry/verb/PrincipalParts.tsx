@@ -1,15 +1,20 @@
-import { joinSegments, type MarkedForms } from '@wortfarbe/german-grammar';
+import { joinSegments, type MarkedForm, type MarkedForms } from '@wortfarbe/german-grammar';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormSpans } from '../../../components/forms/FormSpans';
 import { PlayButton } from '../../../components/PlayButton';
 import { GermanText } from '../../../components/Text';
-import { spacing } from '../../../theme';
+import { spacing, useTextScale } from '../../../theme';
 
 const PRINCIPAL_FORM_KEYS = ['present.er', 'preterite.er', 'perfect.er'];
 
+function preventLineBreaks(form: MarkedForm): MarkedForm {
+  return form.map((segment) => ({ ...segment, text: segment.text.replaceAll(' ', '\u00a0') }));
+}
+
 /** "steht auf · stand auf · ist aufgestanden". */
 export function PrincipalParts({ forms }: { forms: MarkedForms }): ReactElement {
+  const { isStacked } = useTextScale();
   const principalForms = PRINCIPAL_FORM_KEYS.flatMap(
     (formKey) => forms[formKey]?.slice(0, 1) ?? [],
   );
@@ -18,8 +23,8 @@ export function PrincipalParts({ forms }: { forms: MarkedForms }): ReactElement 
       <GermanText size="large" style={styles.text}>
         {principalForms.map((form, index) => (
           <Fragment key={index}>
-            {index > 0 && ' · '}
-            <FormSpans form={form} />
+            {index > 0 && '\u00a0· '}
+            <FormSpans form={isStacked ? form : preventLineBreaks(form)} />
           </Fragment>
         ))}
       </GermanText>
