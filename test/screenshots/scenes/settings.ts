@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getDirection } from '../../../src/i18n/languages';
 import type { Scenes } from '../scene';
 
 export const settingsScenes: Scenes = {
@@ -7,7 +8,7 @@ export const settingsScenes: Scenes = {
     await capture('settings');
     await app.getRow(app.t('settings.interfaceLanguage')).click();
     await app.page
-      .getByRole('radio', { name: app.language === 'ar' ? 'English' : 'العربية' })
+      .getByRole('radio', { name: getDirection(app.language) === 'rtl' ? 'English' : 'العربية' })
       .click();
     await capture('settings-restart');
     await app.getButton(app.t('common.cancel')).click();
