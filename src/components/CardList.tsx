@@ -6,7 +6,7 @@ import { spacing } from '../theme';
 
 interface CardListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
+  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'onEndReached'
 > {
   items: readonly Item[];
   renderRow: (item: Item) => ReactElement;

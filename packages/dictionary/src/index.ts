@@ -4,7 +4,7 @@ export { listArticleRules, loadArticleRule } from './entries/articleRules';
 export { listCategories, listCategoryNouns } from './entries/categories';
 export { loadEntriesOfType, loadEntry, type EntryWithGrammar } from './entries/loadEntry';
 export { loadEntryRecords, type EntryRecord } from './entries/loadEntryRecords';
-export { loadEntrySummaries } from './entries/summaries';
+export { listIdsAlphabetically, loadEntrySummaries } from './entries/summaries';
 export * from './entries/types';
 export * from './quiz/quizNouns';
 export { sampleWithoutRepetition } from './quiz/sampling';

@@ -32,7 +32,7 @@ CREATE TABLE categories (
   slug TEXT PRIMARY KEY, icon TEXT NOT NULL, askable_noun_count INTEGER NOT NULL
 ) WITHOUT ROWID;
 CREATE TABLE category_nouns (
-  category TEXT, rank INTEGER, facets INTEGER NOT NULL, PRIMARY KEY (category, rank)
+  category TEXT, rank INTEGER, PRIMARY KEY (category, rank)
 ) WITHOUT ROWID;
 CREATE TABLE article_rules (
   slug TEXT PRIMARY KEY, position INTEGER NOT NULL, kind TEXT NOT NULL, gender TEXT,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,7 +13,7 @@ import { useFocusedUserQuery } from '../../hooks/useUserData';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { FavouriteRow } from './FavouriteRow';
-import { loadFavouriteEntries } from './loadFavouriteEntries';
+import { FAVOURITES_PAGE_SIZE, loadFavouriteEntries } from './loadFavouriteEntries';
 
 const ORDERS = ['added', 'alphabetical'] as const;
 
@@ -22,13 +22,11 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
   const order = useSetting('favouritesOrder');
   const updateSettings = useUpdateSettings();
   const openQuizSetup = useOpenQuizSetup();
-  const favouritesQuery = useFocusedUserQuery(
-    ['favourites', order],
-    ({ scope, dictionary, languages }) =>
-      loadFavouriteEntries(scope, dictionary, languages.translationLanguage, order),
+  const [rowCount, setRowCount] = useState(FAVOURITES_PAGE_SIZE);
+  const favouritesQuery = useFocusedUserQuery(['favourites', order, rowCount], (context) =>
+    loadFavouriteEntries(context, order, rowCount),
   );
-  const favourites = favouritesQuery.data ?? [];
-  const askableCount = favourites.filter(({ entry }) => entry.quizEligibility !== 'never').length;
+  const { items: favourites = [], askableCount = 0 } = favouritesQuery.data ?? {};
 
   const quizButton = (
     <Button
@@ -70,7 +68,7 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
       footer={favourites.length > 0 && quizButton}
     >
       <QueryView query={favouritesQuery}>
-        {(items) =>
+        {({ items, hasMore }) =>
           items.length === 0 ? (
             emptyState
           ) : (
@@ -78,6 +76,9 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
               items={items}
               renderRow={(item) => <FavouriteRow {...item} />}
               ListHeaderComponent={orderControl}
+              onEndReached={
+                hasMore ? () => setRowCount(rowCount + FAVOURITES_PAGE_SIZE) : undefined
+              }
             />
           )
         }

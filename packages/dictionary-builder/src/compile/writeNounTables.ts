@@ -35,7 +35,7 @@ export function writeCategories(
   for (const { row } of content.categories) {
     const members = nounsByCategory.get(row.slug) ?? [];
     writeCategory(row.slug, row.icon, filterAskableNouns(members).length);
-    members.forEach(({ rank, facets }) => writeCategoryNoun(row.slug, rank, facets));
+    members.forEach(({ rank }) => writeCategoryNoun(row.slug, rank));
   }
 }
 

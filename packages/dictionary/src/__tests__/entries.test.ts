@@ -6,6 +6,7 @@ import {
   listArticleRules,
   listCategories,
   listCategoryNouns,
+  listIdsAlphabetically,
   loadArticleRule,
   loadDictionaryVersion,
   loadEntriesOfType,
@@ -107,13 +108,13 @@ describe('loadEntrySummaries', () => {
     expect(await loadEntrySummaries(database, ids, 'en')).toHaveLength(43);
   });
 
-  it('gives keys for German alphabetical order', async () => {
-    const summaries = await loadEntrySummaries(
+  it('follows German alphabetical order when given sorted ids', async () => {
+    const ids = await listIdsAlphabetically(
       database,
       [IDS.gehen, IDS.sichFreuen, IDS.essen, IDS.bear, IDS.bar],
-      'en',
+      5,
     );
-    summaries.sort((left, right) => left.sortKey - right.sortKey);
+    const summaries = await loadEntrySummaries(database, ids, 'en');
     expect(listLemmas(summaries)).toEqual(['Bar', 'Bär', 'Essen', 'sich freuen', 'gehen']);
   });
 });

@@ -15,7 +15,6 @@ export interface SummaryRow {
   hyphenatedLemma: string | null;
   /** One letter per gender, preferred first. */
   genders: string;
-  sortKey: number;
   english: string;
   /** All senses in the requested language. */
   senses: string | null;
@@ -27,7 +26,7 @@ export function createSummaryColumns(language: Language): SqlFragment {
     language === 'en'
       ? sql`NULL`
       : sql`(SELECT text FROM translations WHERE language = ${language} AND rank = entries.rank)`;
-  return sql`entries.id AS id, rank, facets, lemma, genders, sort_key AS sortKey, english,
+  return sql`entries.id AS id, rank, facets, lemma, genders, english,
     hyphenated_lemma AS hyphenatedLemma, ${senses} AS senses`;
 }
 
@@ -78,7 +77,6 @@ export function createSummary(row: SummaryRow, language: Language): EntrySummary
     isArticleless,
     translation: getFirstTranslation(row, language),
     quizEligibility,
-    sortKey: row.sortKey,
   };
 }
 
@@ -135,4 +133,17 @@ export async function loadEntrySummaries(
   }
   const summaries = await selectSummaries(database, sql`id IN (${ids})`, language);
   return pickByIds(summaries.values(), ids);
+}
+
+/** Resolves to the first `limit` of `ids` in German alphabetical order. */
+export async function listIdsAlphabetically(
+  database: Database,
+  ids: readonly number[],
+  limit: number,
+): Promise<number[]> {
+  const rows = await selectRows<{ id: number }>(
+    database,
+    sql`SELECT id FROM entries WHERE id IN (${ids}) ORDER BY sort_key LIMIT ${limit}`,
+  );
+  return rows.map(({ id }) => id);
 }

@@ -21,8 +21,6 @@ export interface EntrySummary {
   /** The first translation. */
   translation: LocalizedText;
   quizEligibility: QuizEligibility;
-  /** Position in German alphabetical order. It changes between dictionary versions. */
-  sortKey: number;
 }
 
 export interface Category {

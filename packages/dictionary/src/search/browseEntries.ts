@@ -2,7 +2,7 @@ import type { Language } from '../classifications';
 import type { Database } from '../database';
 import { selectSummaries } from '../entries/summaries';
 import { sql } from '../sql';
-import { createFacetCondition } from './filterConditions';
+import { createFilterCondition } from './filterConditions';
 import { CANDIDATE } from './matchSources';
 import type { SearchFilters, SearchResult } from './types';
 
@@ -13,13 +13,9 @@ export async function browseEntries(
   language: Language,
   limit: number,
 ): Promise<SearchResult[]> {
-  const source =
-    filters.category === undefined
-      ? sql`entries candidate WHERE 1`
-      : sql`category_nouns candidate WHERE category = ${filters.category}`;
   const summaries = await selectSummaries(
     database,
-    sql`rank IN (SELECT rank FROM ${source} AND ${createFacetCondition(CANDIDATE, filters)}
+    sql`rank IN (SELECT rank FROM entries candidate WHERE ${createFilterCondition(CANDIDATE, filters)}
       ORDER BY rank LIMIT ${limit}) ORDER BY rank`,
     language,
   );

@@ -1,6 +1,6 @@
 import type { Language } from '../classifications';
 import { bindInteger, sql, type SqlFragment } from '../sql';
-import { createFacetCondition } from './filterConditions';
+import { createFilterCondition } from './filterConditions';
 import type { ParsedQuery, Reading } from './parseQuery';
 import type { SearchFilters } from './types';
 
@@ -86,7 +86,7 @@ export function createSubstringSource(
   return sql`FROM translation_blocks block
     CROSS JOIN translations candidate ON candidate.language = block.language
       AND candidate.rank BETWEEN block.first_rank AND block.last_rank
-    WHERE block.language = ${language} AND ${createFacetCondition(sql`block`, filters)}
-      AND block.folded_text GLOB ${pattern} AND ${createFacetCondition(CANDIDATE, filters)}
+    WHERE block.language = ${language} AND ${createFilterCondition(sql`block`, filters)}
+      AND block.folded_text GLOB ${pattern} AND ${createFilterCondition(CANDIDATE, filters)}
       AND coalesce(candidate.folded_text, candidate.text) GLOB ${pattern}`;
 }

@@ -6,13 +6,11 @@ import type { EntrySummary } from '../entries/types';
 export const MAX_QUERY_LENGTH = 100;
 export const MAX_RESULT_COUNT = 100;
 
-/** Filters combine with AND. `gender` and `category` imply nouns. */
+/** Filters combine with AND. `gender` implies nouns. */
 export interface SearchFilters {
   gender?: Gender;
   wordType?: WordType;
   cefr?: CefrLevel;
-  /** A category slug. */
-  category?: string;
 }
 
 export interface SearchRequest {
