@@ -63,8 +63,8 @@ PROVIDER_CLOCK_SKEW_SECONDS = 60
 GOOGLE_CERTIFICATES_URL = "https://www.googleapis.com/oauth2/v1/certs"
 APPLE_AUTH_URL = "https://appleid.apple.com/auth"
 
-# Each thread keeps one MySQL connection.
-REQUEST_THREAD_COUNT = 8
+# Each thread keeps one MySQL connection. More threads only contend for the interpreter lock.
+REQUEST_THREAD_COUNT = 4
 EMAIL_TIMEOUT = 10
 SOCKET_AUTHENTICATION_TIMEOUT_SECONDS = 10.0
 EXPORT_LINK_LIFETIME_SECONDS = 15 * 60
