@@ -1,5 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { listCategories, searchEntries, type Database, type Language } from '@wortfarbe/dictionary';
+import {
+  listCategories,
+  loadQuizNouns,
+  searchEntries,
+  type Database,
+  type Language,
+} from '@wortfarbe/dictionary';
 import { openBuiltDictionary } from '@wortfarbe/dictionary-builder';
 import { ARTICLE_BY_GENDER, GENDERS, type Gender } from '@wortfarbe/german-grammar';
 import type { TFunction } from 'i18next';
@@ -106,10 +112,18 @@ export class AppPage {
       translationLanguage,
       filters: { wordType: 'noun' },
     });
-    const homonyms = results.filter((result) => result.lemma === lemma);
-    return (
-      (homonyms.find((noun) => cardText.includes(noun.translation.text)) ?? homonyms[0])?.genders ??
-      []
-    );
+    const homonymIds = results.filter((result) => result.lemma === lemma).map(({ id }) => id);
+    const homonyms = await loadQuizNouns(dictionary, homonymIds, {
+      translationLanguage,
+      interfaceLanguage: this.language,
+    });
+    const cardLines = cardText.replace(/[\u2066-\u2069]/g, '').split('\n');
+    const noun = homonyms.find(({ translation }) => cardLines.includes(translation.text));
+    if (!noun) {
+      throw new Error(
+        `no noun with lemma "${lemma}" has a translation in ${JSON.stringify(cardLines)}`,
+      );
+    }
+    return noun.genders;
   }
 }

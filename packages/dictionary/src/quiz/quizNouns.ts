@@ -66,8 +66,7 @@ export async function filterAskableNounIds(
   return pickByIds(askableRows, ids).map(({ id }) => id);
 }
 
-/** Keeps the order of `ids` and leaves out those that are not nouns of this dictionary. */
-export async function loadQuizNouns(
+async function loadNounsWithHomonyms(
   database: Database,
   ids: readonly number[],
   { translationLanguage, interfaceLanguage }: DisplayLanguages,
@@ -89,4 +88,29 @@ export async function loadQuizNouns(
     rule: rules[index] ?? null,
     homonyms: pickByIds(homonymNouns, annotations.homonymIds ?? []),
   }));
+}
+
+function isAmbiguous({ translation, homonyms }: QuizNoun): boolean {
+  return homonyms.some((homonym) => homonym.translation.text === translation.text);
+}
+
+/**
+ * Keeps the order of `ids` and leaves out those that are not nouns of this dictionary.
+ * A noun that shares its translation with a homonym is asked by its English meaning.
+ */
+export async function loadQuizNouns(
+  database: Database,
+  ids: readonly number[],
+  languages: DisplayLanguages,
+): Promise<QuizNoun[]> {
+  const nouns = await loadNounsWithHomonyms(database, ids, languages);
+  const ambiguousIds = nouns.filter(isAmbiguous).map(({ id }) => id);
+  if (ambiguousIds.length === 0) {
+    return nouns;
+  }
+  const englishNouns = await loadNounsWithHomonyms(database, ambiguousIds, {
+    ...languages,
+    translationLanguage: 'en',
+  });
+  return nouns.map((noun) => englishNouns.find(({ id }) => id === noun.id) ?? noun);
 }
