@@ -19,6 +19,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     openUserDatabase: async () => userDatabase,
     speaker: new FakeSpeaker(),
     layoutDirection: { setRtl: jest.fn(), restartApp: jest.fn() },
+    fontScaleSetting: { getFontScale: () => 1, subscribe: () => () => undefined },
     haptics: { trigger: jest.fn() },
     server: new InMemoryServer().connect(),
     tokenStorage: new FakeTokenStorage(),

@@ -45,6 +45,12 @@ body {
   background: light-dark(#f8f6f1, #121316);
 }
 
+/* A phone draws no focus ring around a modal. */
+div:has(> [aria-modal]),
+[aria-modal] {
+  outline: none;
+}
+
 #root {
   display: flex;
 }

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { createStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { createStyles, radii, sizes, spacing, useTextScale, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { CARD_INSETS } from './useScaledFontSize';
+
+/** A button may be in a card or a dialog, and have an icon. */
+const LABEL_RESERVED_WIDTH = CARD_INSETS + 2 * spacing.lg + sizes.icon + spacing.sm;
 
 const CONTENT_COLORS = {
   primary: 'background',
@@ -37,7 +41,10 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = CONTENT_COLORS[variant];
-  const iconElement = typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon;
+  // Large text needs the icon's width. Only a warning sign or a provider's logo stays.
+  const hasIconRoom = !useTextScale().isStacked || variant === 'destructive';
+  const iconElement =
+    typeof icon === 'string' ? hasIconRoom && <Icon name={icon} color={color} /> : icon;
   return (
     <Touchable
       label={label}
@@ -52,6 +59,7 @@ export function Button({
         weight="bold"
         color={color}
         isCentered
+        reservedWidth={LABEL_RESERVED_WIDTH}
         style={styles.label}
       >
         {label}

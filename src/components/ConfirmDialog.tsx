@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { createStyles, radii, sizes, spacing } from '../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, radii, sizes, spacing, useTextScale } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -30,13 +31,20 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingHorizontal = useTextScale().isStacked ? spacing.lg : spacing.xl;
+  const overlayPadding = {
+    paddingHorizontal,
+    paddingTop: insets.top + spacing.lg,
+    paddingBottom: insets.bottom + spacing.lg,
+  };
   return (
-    <Overlay onClose={onCancel} style={styles.overlay}>
+    <Overlay onClose={onCancel} style={[styles.overlay, overlayPadding]}>
       <ScrollView
         role="alertdialog"
         aria-label={title}
         style={styles.dialog}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingHorizontal }]}
       >
         <Text role="heading" size="heading" typeface="serif" weight="medium">
           {title}
@@ -54,7 +62,7 @@ export function ConfirmDialog({
 }
 
 const useStyles = createStyles((colors) => ({
-  overlay: { justifyContent: 'center', padding: spacing.xl },
+  overlay: { justifyContent: 'center' },
   dialog: {
     flexGrow: 0,
     width: '100%',
@@ -62,6 +70,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.md },
   message: { marginBottom: spacing.md },
 }));

@@ -1,8 +1,9 @@
+import type { EntrySummary } from '@wortfarbe/dictionary';
 import { Fragment, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { fontSizes, MAX_HEADING_FONT_SCALE, sizes, useTextScale } from '../theme';
+import { fontSizes, useTextScale } from '../theme';
 import { listArticles, type Headword } from '../utils/articles';
-import { fitFontSize } from '../utils/fitFontSize';
+import { fitFontSize } from '../utils/textWidth';
+import { getHyphenationFrequency } from '../utils/softHyphens';
 import { GermanText, Span, type TextProps } from './Text';
 
 /** The articles of `headword` in their colours, followed by a space. Goes inside a GermanText. */
@@ -20,21 +21,26 @@ function ArticleSpans({ headword }: { headword: Headword }): ReactElement {
   );
 }
 
-/** Returns the headword size at which `text` fits the content column less `reservedWidth`. */
-export function useHeadwordSize(
-  text: string,
+/**
+ * Returns the scaled size at which the lemma fits the column less `reservedWidth`. A lemma that
+ * would be smaller than body text is hyphenated instead.
+ */
+export function useFittedLemma(
+  { lemma, hyphenatedLemma }: Pick<EntrySummary, 'lemma' | 'hyphenatedLemma'>,
   reservedWidth: number,
   maxSize: number = fontSizes.headword,
-): number {
-  const { width } = useWindowDimensions();
-  const { fontScale } = useTextScale();
-  const availableWidth = (Math.min(width, sizes.contentWidth) - reservedWidth) / fontScale;
-  return fitFontSize({
-    text,
-    availableWidth,
+): { lemma: string; size: number } {
+  const { fontScale, columnWidth } = useTextScale();
+  const size = fitFontSize({
+    text: lemma,
+    typeface: 'serif',
+    availableWidth: columnWidth - reservedWidth,
     minSize: fontSizes.caption,
-    maxSize: maxSize * Math.min(1, MAX_HEADING_FONT_SCALE / fontScale),
+    maxSize: maxSize * fontScale,
   });
+  return size < fontSizes.body * fontScale && hyphenatedLemma !== lemma
+    ? { lemma: hyphenatedLemma, size: fontSizes.lemma * fontScale }
+    : { lemma, size };
 }
 
 export function HeadwordText({
@@ -42,7 +48,11 @@ export function HeadwordText({
   ...props
 }: TextProps & { headword: Headword }): ReactElement {
   return (
-    <GermanText weight="medium" {...props}>
+    <GermanText
+      weight="medium"
+      android_hyphenationFrequency={getHyphenationFrequency(headword.lemma)}
+      {...props}
+    >
       <ArticleSpans headword={headword} />
       {headword.lemma}
     </GermanText>

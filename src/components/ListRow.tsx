@@ -1,10 +1,14 @@
 import type { Language } from '@wortfarbe/dictionary';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, sizes, spacing } from '../theme';
+import { createStyles, sizes, spacing, useTextScale } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { CARD_INSETS } from './useScaledFontSize';
+
+/** Leaves room for a switch, or for an icon and a chevron. */
+const TEXT_RESERVED_WIDTH = CARD_INSETS + 2 * (sizes.icon + spacing.md);
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
@@ -27,29 +31,33 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const { isStacked } = useTextScale();
   const fullLabel = [label, value, description].filter(Boolean).join(', ');
   const defaultAccessory = props.onPress && <Icon name="chevron-right" color="textMuted" />;
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'accent' : 'textMuted'} />}
+      {icon && (!isStacked || isDestructive) && (
+        <Icon name={icon} color={isDestructive ? 'accent' : 'textMuted'} />
+      )}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
           <Text
             size="large"
             language={labelLanguage}
+            reservedWidth={TEXT_RESERVED_WIDTH}
             color={isDestructive ? 'accent' : 'text'}
             style={styles.label}
           >
             {label}
           </Text>
           {value !== undefined && (
-            <Text color="textMuted" style={styles.value}>
+            <Text color="textMuted" reservedWidth={TEXT_RESERVED_WIDTH} style={styles.value}>
               {value}
             </Text>
           )}
         </View>
         {description !== undefined && (
-          <Text size="caption" color="textMuted">
+          <Text size="caption" color="textMuted" reservedWidth={TEXT_RESERVED_WIDTH}>
             {description}
           </Text>
         )}

@@ -1,9 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, radii, sizes, spacing } from '../theme';
 import { removeGermanMarkup } from '../utils/germanMarkup';
 import { Icon, type IconName } from './Icon';
 import { RichText } from './RichText';
+import { CARD_INSETS } from './useScaledFontSize';
+
+/** A notice may be inside a card. */
+const TEXT_RESERVED_WIDTH = CARD_INSETS + 2 * spacing.md + sizes.icon + spacing.sm;
 
 interface NoticeProps {
   text: string;
@@ -37,6 +41,7 @@ export function Notice({
         text={text}
         size="caption"
         color={isWarning ? 'accent' : 'textMuted'}
+        reservedWidth={TEXT_RESERVED_WIDTH}
         style={styles.text}
       />
     </View>

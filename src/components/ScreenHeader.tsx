@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_HEADING_FONT_SCALE, sizes, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,7 +15,14 @@ interface HeaderProps {
 export function TitleHeader({ title, action }: HeaderProps): ReactElement {
   return (
     <View style={styles.titleHeader}>
-      <Text role="heading" size="title" typeface="serif" weight="medium" style={styles.title}>
+      <Text
+        role="heading"
+        size="title"
+        typeface="serif"
+        weight="medium"
+        reservedWidth={2 * spacing.lg + (action ? sizes.touchTarget + spacing.sm : 0)}
+        style={styles.title}
+      >
         {title}
       </Text>
       {action}
@@ -40,12 +47,7 @@ export function BackHeader({
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text
-            role="heading"
-            size="large"
-            weight="bold"
-            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-          >
+          <Text role="heading" size="large" weight="bold">
             {title}
           </Text>
         )}

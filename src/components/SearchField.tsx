@@ -1,15 +1,15 @@
 import { MAX_QUERY_LENGTH } from '@wortfarbe/dictionary';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import {
   createStyles,
   fontSizes,
   getFontStyle,
-  MAX_FONT_SCALE,
   radii,
   sizes,
   spacing,
+  useTextScale,
   useTheme,
 } from '../theme';
 import { useDirection } from './DirectionView';
@@ -27,27 +27,37 @@ export function SearchField({ label, value, onChange, accessory }: SearchFieldPr
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const { fontScale, isStacked } = useTextScale();
+  const fontSize = fontSizes.large * fontScale;
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery(): void {
+    onChange('');
+    inputRef.current?.focus();
+  }
+
   return (
     <View style={styles.field}>
-      <Icon name="search" color="textMuted" />
+      {!isStacked && <Icon name="search" color="textMuted" />}
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isStacked ? t('search.placeholder') : label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.text}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        allowFontScaling={false}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
         enterKeyHint="search"
-        style={[styles.input, { textAlign }]}
+        style={[styles.input, { fontSize, textAlign }]}
       />
       {value !== '' && (
         <IconButton
@@ -55,7 +65,7 @@ export function SearchField({ label, value, onChange, accessory }: SearchFieldPr
           iconSize={sizes.icon}
           color="textMuted"
           label={t('search.clearQuery')}
-          onPress={() => onChange('')}
+          onPress={clearQuery}
         />
       )}
       {accessory}
@@ -80,7 +90,6 @@ const useStyles = createStyles((colors) => ({
     minWidth: 0,
     minHeight: sizes.button,
     paddingHorizontal: spacing.sm,
-    fontSize: fontSizes.large,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -8,8 +8,7 @@ import {
   fontSizes,
   getFontStyle,
   getSizeStyle,
-  MAX_FONT_SCALE,
-  MAX_HEADING_FONT_SCALE,
+  useTextScale,
   useTheme,
   type Colors,
   type TextSize,
@@ -18,6 +17,8 @@ import {
 } from '../theme';
 import { getIsolates } from '../utils/bidi';
 import { useDirection } from './DirectionView';
+import { useLineBreaks } from './useLineBreaks';
+import { useScaledFontSize } from './useScaledFontSize';
 
 /** A colour token, or a gender for its article colour. */
 export type TextColor = 'text' | 'textMuted' | 'accent' | 'background' | 'onGenderFill' | Gender;
@@ -35,8 +36,16 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
   /** The language of the text. Defaults to the interface language. */
   language?: Language;
+  /** The part of the screen's column that the text cannot use. It limits how far a long word grows. */
+  reservedWidth?: number;
+  /** For text that `size` already scales or fits, and for text in a drawing. */
+  hasFixedSize?: boolean;
 }
 
+/**
+ * Applies the font scale itself. Android 14 scales each size by a different factor, which table
+ * rows and fitted headwords could not predict.
+ */
 export function Text({
   size = 'body',
   weight = 'regular',
@@ -44,6 +53,8 @@ export function Text({
   color = 'text',
   isCentered,
   language,
+  reservedWidth,
+  hasFixedSize,
   style,
   children,
   ...props
@@ -53,23 +64,27 @@ export function Text({
   const layoutDirection = useDirection();
   const textLanguage = language ?? interfaceLanguage;
   const [isolateStart, isolateEnd] = getIsolates(getDirection(textLanguage), layoutDirection);
-  const isHeadingSize = typeof size !== 'number' && fontSizes[size] >= fontSizes.heading;
-  const maxFontScale = isHeadingSize ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE;
+  const baseSize = typeof size === 'number' ? size : fontSizes[size];
+  const content = useLineBreaks(children, textLanguage);
+  const scaledSize = useScaledFontSize(content, { fontSize: baseSize, typeface, reservedWidth });
+  const { isStacked } = useTextScale();
   return (
     <NativeText
       accessibilityLanguage={textLanguage}
-      maxFontSizeMultiplier={maxFontScale}
+      allowFontScaling={false}
+      // Android ignores soft hyphens without it.
+      android_hyphenationFrequency={isStacked ? 'normal' : 'none'}
       {...props}
       style={[
         getFontStyle(typeface, weight, textLanguage),
-        getSizeStyle(typeof size === 'number' ? size : fontSizes[size], textLanguage),
+        getSizeStyle(hasFixedSize ? baseSize : scaledSize, textLanguage),
         { color: resolveColor(colors, color), writingDirection: layoutDirection },
         isCentered && { textAlign: 'center' },
         style,
       ]}
     >
       {isolateStart}
-      {children}
+      {content}
       {isolateEnd}
     </NativeText>
   );
@@ -92,8 +107,10 @@ export function Span({
   weight,
   typeface = 'serif',
   style,
+  children,
   ...props
 }: SpanProps): ReactElement {
+  const content = useLineBreaks(children, 'de');
   const { colors } = useTheme();
   return (
     <NativeText
@@ -103,6 +120,8 @@ export function Span({
         weight && getFontStyle(typeface, weight, 'de'),
         style,
       ]}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }

@@ -41,8 +41,8 @@ export function useDismissActionToast(): () => void {
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useTextScale();
-  const bottom = insets.bottom + BOTTOM_OFFSET + sizes.button * (fontScale - 1);
+  const { fontScale, isStacked } = useTextScale();
+  const bottom = insets.bottom + BOTTOM_OFFSET + spacing.xl * (fontScale - 1);
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -67,9 +67,13 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
           <Animated.View
             role="alert"
             entering={FadeIn.duration(durationsMs.short)}
-            style={styles.toast}
+            style={[styles.toast, !isStacked && styles.row]}
           >
-            <RichText text={toast.message} color="background" style={styles.message} />
+            <RichText
+              text={toast.message}
+              color="background"
+              style={[styles.message, !isStacked && styles.messageInRow]}
+            />
             {toast.action && (
               <Touchable label={toast.action.label} onPress={runAction} style={styles.action}>
                 <Text weight="bold" color="background">
@@ -89,13 +93,12 @@ const useStyles = createStyles((colors) => ({
   toast: {
     width: '100%',
     maxWidth: sizes.dialogWidth,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colors.text,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { paddingVertical: spacing.lg },
+  messageInRow: { flex: 1 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 }));

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { createStyles, sizes, spacing } from '../theme';
+import { createStyles, fontSizes, sizes, spacing, useTextScale } from '../theme';
+import { estimateWidthEm } from '../utils/textWidth';
 import type { TabParamList } from './types';
 
 const TABS = {
@@ -15,10 +16,19 @@ const TABS = {
   SettingsTab: { icon: 'settings', labelKey: 'common.tabs.settings' },
 } as const;
 
-/** Unlike the default tab bar, its height follows the line height of the interface language. */
+/**
+ * Unlike the default tab bar, its height follows the script and the font scale. If enlarged labels
+ * do not fit side by side, only the selected tab shows its label.
+ */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale, columnWidth } = useTextScale();
+  const labelWidths = Object.values(TABS).map(
+    ({ labelKey }) => estimateWidthEm(t(labelKey)) * fontSizes.micro * fontScale + spacing.sm,
+  );
+  const hasAllLabels =
+    fontScale <= 1 || Math.max(...labelWidths) <= columnWidth / labelWidths.length;
 
   function openTab(route: { key: string; name: string }): void {
     // The tab's stack listens for this event and returns to its first screen on a second press.
@@ -40,18 +50,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-selected={isSelected}
               label={t(labelKey)}
               onPress={() => openTab(route)}
-              style={styles.tab}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(labelKey)}
+              style={[styles.tab, hasAllLabels && styles.equalWidth]}
             >
               <Icon name={icon} size={sizes.iconLarge} color={color} />
-              <Text
-                size="micro"
-                weight={isSelected ? 'bold' : 'medium'}
-                color={color}
-                maxFontSizeMultiplier={1.2}
-                isCentered
-              >
-                {t(labelKey)}
-              </Text>
+              {(hasAllLabels || isSelected) && (
+                <Text
+                  size="micro"
+                  weight={isSelected ? 'bold' : 'medium'}
+                  color={color}
+                  reservedWidth={(state.routes.length - 1) * sizes.touchTarget}
+                  isCentered
+                >
+                  {t(labelKey)}
+                </Text>
+              )}
             </Touchable>
           );
         })}
@@ -70,9 +84,11 @@ const useStyles = createStyles((colors) => ({
   tabs: { width: '100%', maxWidth: sizes.contentWidth, flexDirection: 'row' },
   tab: {
     flexGrow: 1,
-    flexBasis: sizes.touchTarget + spacing.xl,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     gap: spacing.xs / 2,
     paddingVertical: spacing.sm,
   },
+  equalWidth: { flexBasis: sizes.touchTarget + spacing.xl },
 }));

@@ -21,6 +21,14 @@ export interface LayoutDirection {
   restartApp(): void;
 }
 
+/** The text size that the user chose for the device. */
+export interface FontScaleSetting {
+  /** Returns a multiplier; 1 is the default size. */
+  getFontScale: () => number;
+  /** Calls `listener` when the multiplier may have changed. Returns the unsubscriber. */
+  subscribe: (listener: () => void) => () => void;
+}
+
 export type HapticFeedback = 'success' | 'error' | 'selection';
 
 export interface Haptics {
@@ -53,6 +61,7 @@ export interface Services {
   openUserDatabase(): Promise<Database>;
   speaker: Speaker;
   layoutDirection: LayoutDirection;
+  fontScaleSetting: FontScaleSetting;
   haptics: Haptics;
   /** `baseUrl` is empty in a build without a server, which offers no sign-in. */
   server: ServerConnection;

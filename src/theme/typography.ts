@@ -12,10 +12,6 @@ export const fontSizes = {
   micro: 11,
 } as const;
 
-export const MAX_FONT_SCALE = 2;
-/** Text that is already large grows less, as in the text styles of iOS and Android. */
-export const MAX_HEADING_FONT_SCALE = 1.5;
-
 export type TextSize = keyof typeof fontSizes;
 export type TextWeight = 'regular' | 'medium' | 'bold';
 export type Typeface = 'sans' | 'serif';
@@ -43,7 +39,10 @@ export function getFontStyle(
     : { fontFamily: FONT_FAMILIES[typeface][weight] };
 }
 
-export function getSizeStyle(fontSize: number, language: Language): TextStyle {
+export function getSizeStyle(
+  fontSize: number,
+  language: Language,
+): { fontSize: number; lineHeight: number } {
   const latinRatio = fontSize >= fontSizes.title ? 1.3 : 1.4;
   const lineHeightRatio = SYSTEM_FONT_LANGUAGES.includes(language) ? 1.6 : latinRatio;
   return { fontSize, lineHeight: Math.round(fontSize * lineHeightRatio) };

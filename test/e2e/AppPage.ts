@@ -51,7 +51,7 @@ export class AppPage {
   }
 
   async search(query: string): Promise<void> {
-    await this.page.getByRole('searchbox').fill(query);
+    await this.page.getByRole('searchbox').filter({ visible: true }).fill(query);
   }
 
   /** `headword` includes a noun's article. */

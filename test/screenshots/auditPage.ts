@@ -30,13 +30,14 @@ export function findControlDefects(page: Page): Promise<string[]> {
   }, sizes.touchTarget);
 }
 
-/** Lists the visible words that a line break splits without a hyphen, or that leave the screen. */
+/** Lists the visible words that a line break splits without a hyphen, or that overflow. */
 export function findTextDefects(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const wordPattern = /[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Devanagari}]{2,}/gu;
     const isInSidewaysScroll = (element: Element | null): boolean =>
       element !== null &&
       (getComputedStyle(element).overflowX === 'auto' || isInSidewaysScroll(element.parentElement));
+    const tolerance = 2;
     const defects: string[] = [];
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
@@ -48,11 +49,24 @@ export function findTextDefects(page: Page): Promise<string[]> {
         // Chromium counts the hyphen of a preceding soft hyphen as part of the first letter.
         range.setStart(node, index + 1);
         range.setEnd(node, index + word.length);
-        const { left, right } = range.getBoundingClientRect();
+        const { left, right, top, bottom } = range.getBoundingClientRect();
+        const control = node.parentElement
+          .closest('button, [tabindex="0"]')
+          ?.getBoundingClientRect();
         if (new Set([...range.getClientRects()].map((rectangle) => rectangle.top)).size > 1) {
           defects.push(`split across lines: ${word}`);
         } else if ((left < 0 || right > innerWidth) && !isInSidewaysScroll(node.parentElement)) {
           defects.push(`outside the screen: ${word}`);
+        } else if (
+          control &&
+          Math.max(
+            control.left - left,
+            right - control.right,
+            control.top - top,
+            bottom - control.bottom,
+          ) > tolerance
+        ) {
+          defects.push(`outside its control: ${word}`);
         }
       }
     }

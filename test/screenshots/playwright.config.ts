@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { LANGUAGES } from '@wortfarbe/dictionary';
 import baseConfig from '../../playwright.config';
 
 const APPEARANCES = {
@@ -13,8 +14,15 @@ const VIEWPORTS = [
   { width: 820, height: 1180 },
 ] as const;
 
-/** Languages with tall scripts or long words, rendered at the smallest width only. */
-const NARROW_LOCALES = ['hi', 'ja', 'ru', 'de'];
+const [SMALL_PHONE, PHONE] = VIEWPORTS;
+
+/** The preview takes its font scale from the browser's default font size of 16 px. */
+const LARGE_TEXT_OPTIONS = {
+  launchOptions: {
+    ...baseConfig.use?.launchOptions,
+    args: ['--blink-settings=defaultFontSize=32'],
+  },
+};
 
 export default defineConfig({
   ...baseConfig,
@@ -28,9 +36,14 @@ export default defineConfig({
         use: { ...appearance, viewport },
       })),
     ),
-    ...NARROW_LOCALES.map((locale) => ({
+    ...LANGUAGES.filter((language) => language !== 'en' && language !== 'ar').map((locale) => ({
       name: `${locale}-320`,
-      use: { locale, viewport: VIEWPORTS[0] },
+      use: { locale, viewport: SMALL_PHONE },
     })),
+    ...LANGUAGES.map((locale) => ({
+      name: `large-${locale}-320`,
+      use: { ...LARGE_TEXT_OPTIONS, locale, viewport: SMALL_PHONE },
+    })),
+    { name: 'large-en-390', use: { ...LARGE_TEXT_OPTIONS, viewport: PHONE } },
   ],
 });

@@ -2,6 +2,7 @@ import { createNetworkConnection } from '@wortfarbe/api-client';
 import { version } from '../../../package.json';
 import type { Services } from '../../../src/services/types';
 import { openDictionary, openUserDatabase } from './databases';
+import { fontScaleSetting } from './fontScaleSetting';
 import { createIdentityProvider } from './identityProvider';
 import { layoutDirection } from './layoutDirection';
 import { networkMonitor } from './networkMonitor';
@@ -15,6 +16,7 @@ export const browserServices: Services = {
   openUserDatabase,
   speaker,
   layoutDirection,
+  fontScaleSetting,
   server: createNetworkConnection(apiBaseUrl),
   tokenStorage,
   networkMonitor,

@@ -1,18 +1,22 @@
+import { joinSegments } from '@wortfarbe/german-grammar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSpeech } from '../../hooks/useSpeech';
 import { createStyles, fontSizes, opacities, sizes, spacing } from '../../theme';
+import { fitFontSize } from '../../utils/textWidth';
 import { RowGroup } from '../Card';
 import { DirectionView } from '../DirectionView';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useAddLineBreaks } from '../useLineBreaks';
 import { FormVariants } from './FormVariants';
 import { PlayableCell } from './PlayableCell';
 import { estimateFormsWidth, estimateLabelWidth, useTableViewport } from './tableMetrics';
 import type { CellSelection, FormCell, TableHeading } from './types';
 
 /** A row's padding, gaps and speaker icon. */
-const ROW_FIXED_WIDTH = 3 * spacing.md + spacing.xs + sizes.iconSmall;
+const STACKED_ROW_FIXED_WIDTH = 2 * spacing.md + spacing.xs + sizes.iconSmall;
+const ROW_FIXED_WIDTH = STACKED_ROW_FIXED_WIDTH + spacing.md;
 
 export interface FormListRow extends TableHeading {
   cell: FormCell;
@@ -29,13 +33,19 @@ export function FormList({ rows, selection, hasGermanLabels }: FormListProps): R
   const styles = useStyles();
   const { hasVoice, speak } = useSpeech();
   const { width, fontScale } = useTableViewport();
+  const addLineBreaks = useAddLineBreaks('de');
   const labelWidth =
     Math.max(...rows.map((row) => estimateLabelWidth(row.label, fontScale))) + spacing.sm;
   const forms = rows.flatMap(({ cell }) => cell.variants);
-  const fitsBeside = (reservedWidth: number, size: number) =>
-    reservedWidth + ROW_FIXED_WIDTH + estimateFormsWidth(forms, size, fontScale) <= width;
-  const isStacked = !fitsBeside(labelWidth, fontSizes.large);
-  const fontSize = fitsBeside(0, fontSizes.large) ? fontSizes.large : fontSizes.body;
+  const isStacked =
+    labelWidth + ROW_FIXED_WIDTH + estimateFormsWidth(forms, fontSizes.large, fontScale) > width;
+  const fontSize = fitFontSize({
+    text: forms.map(joinSegments).map(addLineBreaks).join(' '),
+    typeface: 'serif',
+    availableWidth: width - STACKED_ROW_FIXED_WIDTH,
+    minSize: fontSizes.caption,
+    maxSize: fontSizes.large * fontScale,
+  });
   return (
     <DirectionView direction="ltr">
       <RowGroup>
@@ -49,7 +59,7 @@ export function FormList({ rows, selection, hasGermanLabels }: FormListProps): R
             style={styles.row}
           >
             <View style={isStacked ? styles.stackedTexts : styles.texts}>
-              <View style={[styles.label, { minWidth: labelWidth }]}>
+              <View style={[styles.label, !isStacked && { minWidth: labelWidth }]}>
                 <Text
                   size="caption"
                   weight="medium"

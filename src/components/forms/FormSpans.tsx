@@ -25,7 +25,7 @@ export function FormSpans({ form, endingColor = 'accent' }: FormSpansProps): Rea
         .filter((segment) => segment.role !== 'subject')
         .map((segment, index) =>
           segment.role === 'plain' ? (
-            segment.text
+            <Span key={index}>{segment.text}</Span>
           ) : (
             <Span
               key={index}

@@ -93,7 +93,7 @@ export function FormTable({ columns, rows, selection, endingColor }: FormTablePr
                     >
                       <FormVariants
                         variants={cell.variants}
-                        fontSize={fontSize}
+                        fontSize={fontSize * viewport.fontScale}
                         endingColor={endingColor}
                       />
                     </PlayableCell>

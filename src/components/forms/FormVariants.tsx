@@ -5,6 +5,7 @@ import { FormSpans, type EndingColor } from './FormSpans';
 
 interface FormVariantsProps {
   variants: MarkedForm[];
+  /** Already multiplied by the font scale. */
   fontSize: number;
   endingColor?: EndingColor;
 }
@@ -13,7 +14,7 @@ interface FormVariantsProps {
 export function FormVariants({ variants, fontSize, endingColor }: FormVariantsProps): ReactElement {
   if (variants.length === 0) {
     return (
-      <GermanText size={fontSize} color="textMuted">
+      <GermanText size={fontSize} hasFixedSize color="textMuted">
         –
       </GermanText>
     );
@@ -21,7 +22,12 @@ export function FormVariants({ variants, fontSize, endingColor }: FormVariantsPr
   return (
     <>
       {variants.map((form, index) => (
-        <GermanText key={index} size={fontSize} color={index === 0 ? 'text' : 'textMuted'}>
+        <GermanText
+          key={index}
+          size={fontSize}
+          hasFixedSize
+          color={index === 0 ? 'text' : 'textMuted'}
+        >
           <FormSpans form={form} endingColor={endingColor} />
         </GermanText>
       ))}

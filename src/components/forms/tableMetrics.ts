@@ -1,20 +1,7 @@
 import type { MarkedForm } from '@wortfarbe/german-grammar';
-import { useWindowDimensions } from 'react-native';
 import { fontSizes, getSizeStyle, sizes, spacing, useTextScale } from '../../theme';
+import { estimateWidthEm } from '../../utils/textWidth';
 import type { TableHeading, TableRow } from './types';
-
-/** Approximate advances of Literata and Inter in em. The first matching pattern applies. */
-const LETTER_WIDTHS: [pattern: RegExp, width: number][] = [
-  // Devanagari signs above and below a letter.
-  [/[\u0900-\u0902\u093c]|[\u0941-\u0948]|\u094d/, 0],
-  [/[ .ijl]/, 0.3],
-  [/[ft/I]/, 0.39],
-  [/[crsz]/, 0.49],
-  [/[mwMW\u3000-\u9fff]/, 0.96],
-  [/[A-ZÄÖÜ]/, 0.72],
-  [/[hnuü]/, 0.64],
-];
-const DEFAULT_LETTER_WIDTH = 0.58;
 
 export interface Density {
   fontSize: number;
@@ -45,20 +32,11 @@ export interface TableViewport {
 
 /** The inner size of a full-width card. */
 export function useTableViewport(): TableViewport {
-  const { width } = useWindowDimensions();
-  const { fontScale } = useTextScale();
+  const { fontScale, columnWidth } = useTextScale();
   return {
-    width: Math.min(width, sizes.contentWidth) - 2 * (spacing.lg + sizes.border),
+    width: columnWidth - 2 * (spacing.lg + sizes.border),
     fontScale,
   };
-}
-
-function estimateWidthEm(text: string): number {
-  return [...text].reduce(
-    (sum, letter) =>
-      sum + (LETTER_WIDTHS.find(([pattern]) => pattern.test(letter))?.[1] ?? DEFAULT_LETTER_WIDTH),
-    0,
-  );
 }
 
 export function estimateLabelWidth(label: string, fontScale: number): number {
@@ -108,9 +86,6 @@ export function findFittingDensity(
 /** Cells never wrap, so the fixed and the scrolling columns can share computed row heights. */
 export function getRowHeight(row: TableRow, fontSize: number, fontScale: number): number {
   const lineCount = Math.max(1, ...row.cells.map((cell) => cell.variants.length));
-  const { lineHeight = fontSize } = getSizeStyle(fontSize, 'de');
-  return Math.max(
-    sizes.touchTarget + spacing.xs,
-    lineCount * lineHeight * fontScale + 2 * spacing.sm,
-  );
+  const { lineHeight } = getSizeStyle(fontSize * fontScale, 'de');
+  return Math.max(sizes.touchTarget + spacing.xs, lineCount * lineHeight + 2 * spacing.sm);
 }

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { SyncStatus } from '../../sync/useSyncStatus';
-import { createStyles, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing, useTextScale } from '../../theme';
 
 const STATE_ICONS = { synced: 'check', syncing: 'cloud', notSynced: 'cloud-off' } as const;
 
@@ -22,14 +22,15 @@ export function SyncCard({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const styles = useStyles();
+  const { isStacked } = useTextScale();
   const color = state === 'notSynced' ? 'accent' : 'text';
   return (
     <Card isPadded style={styles.card}>
-      <View accessible aria-live="polite" style={styles.summary}>
+      <View accessible aria-live="polite" style={[styles.summary, isStacked && styles.stacked]}>
         <View style={styles.iconCircle}>
           <Icon name={STATE_ICONS[state]} color={color} />
         </View>
-        <View style={styles.texts}>
+        <View style={!isStacked && styles.texts}>
           <Text size="large" weight="bold" color={color}>
             {t(`account.sync.${state}`)}
           </Text>
@@ -66,6 +67,7 @@ export function SyncCard({
 const useStyles = createStyles((colors) => ({
   card: { gap: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   iconCircle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { EntryRow } from '../../components/EntryRow';
 import { Section } from '../../components/Section';
+import { HyphenatedLemmaContext } from '../../components/useLineBreaks';
 import { useRecordLookup } from '../../hooks/useRecordLookup';
 import { EntryBody } from './EntryBody';
 import { EntryHeader } from './EntryHeader';
@@ -24,19 +25,21 @@ export function EntryContent({ entry, initialFormKey, onScroll }: EntryContentPr
   const [selectedId, onSelect] = useState(initialFormKey);
   useRecordLookup(entry.id);
   return (
-    <RevealingScroll formKey={initialFormKey} onScroll={onScroll}>
-      <EntryHeader entry={entry} forms={forms} />
-      <TranslationsCard translations={entry.translations} />
-      <EntryBody entry={entry} forms={forms} selection={{ selectedId, onSelect }} />
-      {entry.homonyms.length > 0 && (
-        <Section title={t('entry.homonyms')}>
-          <RowGroup>
-            {entry.homonyms.map((homonym) => (
-              <EntryRow key={homonym.id} entry={homonym} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-    </RevealingScroll>
+    <HyphenatedLemmaContext value={entry.hyphenatedLemma}>
+      <RevealingScroll formKey={initialFormKey} onScroll={onScroll}>
+        <EntryHeader entry={entry} forms={forms} />
+        <TranslationsCard translations={entry.translations} />
+        <EntryBody entry={entry} forms={forms} selection={{ selectedId, onSelect }} />
+        {entry.homonyms.length > 0 && (
+          <Section title={t('entry.homonyms')}>
+            <RowGroup>
+              {entry.homonyms.map((homonym) => (
+                <EntryRow key={homonym.id} entry={homonym} />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+      </RevealingScroll>
+    </HyphenatedLemmaContext>
   );
 }

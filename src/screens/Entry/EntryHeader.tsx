@@ -3,7 +3,7 @@ import type { MarkedForms } from '@wortfarbe/german-grammar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { HeadwordText, useHeadwordSize } from '../../components/HeadwordText';
+import { HeadwordText, useFittedLemma } from '../../components/HeadwordText';
 import { PlayButton } from '../../components/PlayButton';
 import { RichText } from '../../components/RichText';
 import { Tag } from '../../components/Tag';
@@ -19,23 +19,18 @@ const SCREEN_PADDING = 2 * spacing.lg;
 export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms }): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useTextScale();
-  const sizeBesideButton = useHeadwordSize(
-    entry.lemma,
-    SCREEN_PADDING + sizes.touchTarget + spacing.sm,
-  );
-  const sizeAtFullWidth = useHeadwordSize(entry.lemma, SCREEN_PADDING);
+  const besideButton = useFittedLemma(entry, SCREEN_PADDING + sizes.touchTarget + spacing.sm);
+  const atFullWidth = useFittedLemma(entry, SCREEN_PADDING);
   // A long word takes the full width, and the play button moves down beside the details.
-  const isLongWord = sizeBesideButton * fontScale < fontSizes.title;
-  // A word that fits only at the smallest size, or not at all, is hyphenated instead.
-  const isHyphenated = sizeAtFullWidth <= fontSizes.caption;
-  const longWordSize = isHyphenated ? fontSizes.lemma : sizeAtFullWidth;
+  const isLongWord = besideButton.size < fontSizes.title * fontScale;
+  const { lemma, size } = isLongWord ? atFullWidth : besideButton;
   const headword = (
     <HeadwordText
       role="heading"
-      headword={isHyphenated ? { ...entry, lemma: entry.hyphenatedLemma } : entry}
-      android_hyphenationFrequency={isHyphenated ? 'normal' : 'none'}
+      headword={{ ...entry, lemma }}
       weight="bold"
-      size={isLongWord ? longWordSize : sizeBesideButton}
+      size={size}
+      hasFixedSize
     />
   );
   return (
@@ -66,7 +61,12 @@ export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms
         </View>
         <PlayButton text={formatSpokenHeadword(entry)} />
       </View>
-      <RichText text={describeEntry(entry, forms, t)} size="caption" color="textMuted" />
+      <RichText
+        text={describeEntry(entry, forms, t)}
+        size="caption"
+        color="textMuted"
+        reservedWidth={SCREEN_PADDING}
+      />
     </View>
   );
 }

@@ -17,13 +17,7 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>): ReactE
   const header = (
     <BackHeader action={query.data && <StarButton entry={query.data} />}>
       {query.data && isHeadwordHidden && (
-        <HeadwordText
-          aria-hidden
-          headword={query.data}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.4}
-        />
+        <HeadwordText aria-hidden headword={query.data} numberOfLines={1} adjustsFontSizeToFit />
       )}
     </BackHeader>
   );

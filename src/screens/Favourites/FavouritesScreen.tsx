@@ -11,7 +11,7 @@ import { useOpenQuizSetup } from '../../hooks/useOpenQuizSetup';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useFocusedUserQuery } from '../../hooks/useUserData';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { spacing, useTextScale } from '../../theme';
 import { FavouriteRow } from './FavouriteRow';
 import { FAVOURITES_PAGE_SIZE, loadFavouriteEntries } from './loadFavouriteEntries';
 
@@ -19,6 +19,7 @@ const ORDERS = ['added', 'alphabetical'] as const;
 
 export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): ReactElement {
   const { t } = useTranslation();
+  const { isStacked } = useTextScale();
   const order = useSetting('favouritesOrder');
   const updateSettings = useUpdateSettings();
   const openQuizSetup = useOpenQuizSetup();
@@ -31,9 +32,13 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
   const quizButton = (
     <Button
       icon="graduation-cap"
-      label={t('favourites.quizWithCount', {
-        nouns: t('common.nounCount', { count: askableCount }),
-      })}
+      label={
+        isStacked
+          ? t('favourites.quiz')
+          : t('favourites.quizWithCount', {
+              nouns: t('common.nounCount', { count: askableCount }),
+            })
+      }
       onPress={() => openQuizSetup({ quizSourceKind: 'favourites' })}
     />
   );

@@ -2,12 +2,26 @@ import type { QuizNoun } from '@wortfarbe/dictionary';
 import { ARTICLE_BY_GENDER, GENDERS, type Gender } from '@wortfarbe/german-grammar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { DirectionView } from '../../components/DirectionView';
 import { Icon } from '../../components/Icon';
 import { GermanText } from '../../components/Text';
 import type { QuizAnswer } from '../../quiz/types';
-import { createStyles, fontSizes, opacities, radii, sizes, spacing, useTheme } from '../../theme';
+import {
+  createStyles,
+  fontSizes,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+  useTextScale,
+  useTheme,
+} from '../../theme';
+import { fitFontSize } from '../../utils/textWidth';
+
+const LABEL_SIZE = fontSizes.heading + spacing.xs;
+/** The row's padding and gaps. */
+const ROW_INSETS = 2 * spacing.lg + 2 * spacing.sm;
 
 type ButtonState = 'open' | 'correct' | 'wrong' | 'unchosen';
 
@@ -42,6 +56,16 @@ function AnswerButton({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale, columnWidth } = useTextScale();
+  const fontSize = fitFontSize({
+    text: Object.values(ARTICLE_BY_GENDER).join(' '),
+    typeface: 'serif',
+    availableWidth: (columnWidth - ROW_INSETS) / GENDERS.length - spacing.sm,
+    minSize: LABEL_SIZE,
+    maxSize: LABEL_SIZE * fontScale,
+  });
+  // An enlarged label leaves no room for the icon beside it.
+  const isEnlarged = fontScale > 1;
   const article = ARTICLE_BY_GENDER[gender];
   const fill = colors.genderFill[gender];
   const outline = { borderColor: colors.genderText[gender] };
@@ -68,15 +92,19 @@ function AnswerButton({
       aria-label={label}
       disabled={isLocked}
       onPress={() => onPress(gender)}
-      style={({ pressed }) => [styles.button, ...[style].flat(), pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.button,
+        isEnlarged && styles.enlarged,
+        ...[style].flat(),
+        pressed && styles.pressed,
+      ]}
     >
-      {icon && <Icon name={icon} color={color} />}
-      <GermanText
-        size={fontSizes.heading + spacing.xs}
-        weight="medium"
-        color={color}
-        maxFontSizeMultiplier={1.2}
-      >
+      {icon && (
+        <View style={isEnlarged && styles.iconAbove}>
+          <Icon name={icon} color={color} />
+        </View>
+      )}
+      <GermanText size={fontSize} hasFixedSize weight="medium" color={color}>
         {article}
       </GermanText>
     </Pressable>
@@ -106,6 +134,8 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.card,
     borderWidth: sizes.strongBorder,
   },
+  enlarged: { height: sizes.answerButton + spacing.md, paddingTop: spacing.sm },
+  iconAbove: { position: 'absolute', top: spacing.xs, start: 0, end: 0, alignItems: 'center' },
   open: { backgroundColor: colors.surface },
   wrong: { borderStyle: 'dashed' },
   unchosen: { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant },

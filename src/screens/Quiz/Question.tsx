@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { HyphenatedLemmaContext } from '../../components/useLineBreaks';
 import { useSetting } from '../../hooks/useSettings';
 import { useSpeech } from '../../hooks/useSpeech';
 import type { QuizAnswer } from '../../quiz/types';
@@ -54,7 +55,7 @@ export function Question({ noun, answer, isPaused }: QuestionProps): ReactElemen
   }
 
   return (
-    <>
+    <HyphenatedLemmaContext value={noun.hyphenatedLemma}>
       <ScrollView
         ref={scrollRef}
         onContentSizeChange={revealFeedback}
@@ -77,26 +78,25 @@ export function Question({ noun, answer, isPaused }: QuestionProps): ReactElemen
         isLocked={isInputLocked}
         onPress={answer ? advance : chooseGender}
       />
-      <View style={styles.continueSlot}>
-        {answer && (
-          <Touchable
-            label={t('quiz.continue')}
-            onPress={advanceIfAllowed}
-            style={styles.continueButton}
-          >
-            <Text size="caption" color="textMuted" maxFontSizeMultiplier={1.5} isCentered>
-              {t('quiz.continue')}
-            </Text>
-          </Touchable>
-        )}
+      {/* Laid out but transparent before the answer, so that the buttons never move. */}
+      <View aria-hidden={!answer} style={!answer && styles.hidden}>
+        <Touchable
+          label={t('quiz.continue')}
+          onPress={advanceIfAllowed}
+          style={styles.continueButton}
+        >
+          <Text size="caption" color="textMuted" isCentered>
+            {t('quiz.continue')}
+          </Text>
+        </Touchable>
       </View>
-    </>
+    </HyphenatedLemmaContext>
   );
 }
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  continueSlot: { height: sizes.button },
-  continueButton: { flex: 1, justifyContent: 'center' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  continueButton: { minHeight: sizes.button, justifyContent: 'center', padding: spacing.xs },
 });

@@ -35,9 +35,7 @@ export function QuizHeader({ quiz, questionIndex, onClose }: QuizHeaderProps): R
         style={styles.score}
       >
         <Icon name="check" size={sizes.iconSmall} />
-        <Text weight="bold" maxFontSizeMultiplier={1.4}>
-          {t('quiz.score', { correct, answered })}
-        </Text>
+        <Text weight="bold">{t('quiz.score', { correct, answered })}</Text>
       </View>
     </View>
   );

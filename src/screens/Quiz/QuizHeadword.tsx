@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { DirectionView } from '../../components/DirectionView';
-import { useHeadwordSize } from '../../components/HeadwordText';
+import { useFittedLemma } from '../../components/HeadwordText';
 import { GermanText, Span } from '../../components/Text';
-import { createStyles, durationsMs, getSizeStyle, sizes, spacing, useTextScale } from '../../theme';
+import { createStyles, durationsMs, getSizeStyle, sizes, spacing } from '../../theme';
 import { formatHeadword, listArticles } from '../../utils/articles';
+import { getHyphenationFrequency, mapRangeToHyphenated } from '../../utils/softHyphens';
 
 const ARTICLE_WIDTH_EM = 1.8;
 const CARD_INSET = 2 * (spacing.lg + spacing.md);
@@ -20,15 +21,17 @@ export function QuizHeadword({
   isAnswered: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useTextScale();
-  const size = useHeadwordSize(noun.lemma, CARD_INSET);
+  const { lemma, size } = useFittedLemma(noun, CARD_INSET);
   const articles = listArticles(noun);
   const [gender] = noun.genders;
   const ending = isAnswered && noun.rule && !noun.rule.isException ? (noun.rule.ending ?? '') : '';
-  const stemLength = noun.lemma.length - ending.length;
+  const { start: endingIndex } = mapRangeToHyphenated(lemma, {
+    start: noun.lemma.length - ending.length,
+    end: noun.lemma.length,
+  });
   const slotSize = {
-    width: size * fontScale * ARTICLE_WIDTH_EM,
-    height: (getSizeStyle(size, 'de').lineHeight ?? size) * fontScale,
+    width: size * ARTICLE_WIDTH_EM,
+    height: getSizeStyle(size, 'de').lineHeight,
   };
   return (
     <DirectionView
@@ -46,6 +49,7 @@ export function QuizHeadword({
               <GermanText
                 key={article.text}
                 size={articles.length > 1 ? size / 2 : size}
+                hasFixedSize
                 weight="medium"
                 color={article.gender ?? 'text'}
                 isCentered
@@ -58,10 +62,17 @@ export function QuizHeadword({
           <View style={styles.blank} />
         )}
       </View>
-      <GermanText size={size} weight="medium" isCentered style={styles.lemma}>
-        {noun.lemma.slice(0, stemLength)}
+      <GermanText
+        size={size}
+        hasFixedSize
+        android_hyphenationFrequency={getHyphenationFrequency(lemma)}
+        weight="medium"
+        isCentered
+        style={styles.lemma}
+      >
+        {lemma.slice(0, endingIndex)}
         <Span color={gender} style={styles.ending}>
-          {noun.lemma.slice(stemLength)}
+          {lemma.slice(endingIndex)}
         </Span>
       </GermanText>
     </DirectionView>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
+import { spacing, useTextScale } from '../../theme';
 
 const MIN_TEXT_WIDTH = 120;
 
@@ -15,10 +15,11 @@ interface PromptCardProps {
 }
 
 export function PromptCard({ leading, title, message, action }: PromptCardProps): ReactElement {
+  const { fontScale } = useTextScale();
   return (
     <Card style={styles.card}>
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text weight="bold">{title}</Text>
         <Text size="caption" color="textMuted">
           {message}
@@ -38,6 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flexGrow: 100, flexBasis: MIN_TEXT_WIDTH },
+  texts: { flexGrow: 100 },
   action: { flexGrow: 1 },
 });

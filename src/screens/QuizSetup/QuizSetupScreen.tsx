@@ -1,56 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { TitleHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
-import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
-import { MIN_SOURCE_NOUN_COUNT, QUIZ_LENGTHS } from '../../quiz/types';
-import { sizes } from '../../theme';
+import { QUIZ_LENGTHS } from '../../quiz/types';
+import { sizes, useTextScale } from '../../theme';
 import { ResumeCard } from './ResumeCard';
 import { ReviewCard } from './ReviewCard';
 import { SourceList } from './SourceList';
-import { useSetupSource, useSourceCount } from './useSetupSource';
-
-function StartFooter(): ReactElement {
-  const { t } = useTranslation();
-  const source = useSetupSource();
-  const length = useSetting('quizLength');
-  const nounCount = useSourceCount(source) ?? length;
-  const startQuiz = useStartQuiz();
-  const hasTooFewNouns = nounCount < MIN_SOURCE_NOUN_COUNT;
-  return (
-    <>
-      {hasTooFewNouns && (
-        <Notice
-          isWarning
-          text={t('quiz.setup.tooFew', { minimum: MIN_SOURCE_NOUN_COUNT, available: nounCount })}
-        />
-      )}
-      {!hasTooFewNouns && nounCount < length && (
-        <Notice text={t('quiz.setup.shorter', { available: nounCount })} />
-      )}
-      <Button
-        label={t('quiz.setup.start')}
-        isDisabled={hasTooFewNouns}
-        onPress={() => startQuiz({ source, length })}
-      />
-    </>
-  );
-}
+import { SourceNotice, StartButton } from './StartControls';
 
 export function QuizSetupScreen({ navigation }: ScreenProps<'QuizSetup'>): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const updateSettings = useUpdateSettings();
+  // With large text, a fixed notice would cover the sources.
+  const { isStacked } = useTextScale();
   const statsButton = (
     <IconButton
       icon="chart-column"
@@ -63,12 +35,18 @@ export function QuizSetupScreen({ navigation }: ScreenProps<'QuizSetup'>): React
   return (
     <Screen
       header={<TitleHeader title={t('common.tabs.quiz')} action={statsButton} />}
-      footer={<StartFooter />}
+      footer={
+        <>
+          {!isStacked && <SourceNotice />}
+          <StartButton />
+        </>
+      }
     >
       <ScrollContent>
         <ResumeCard />
         <ReviewCard />
         <Section title={t('quiz.setup.source')}>
+          {isStacked && <SourceNotice />}
           <SourceList />
         </Section>
         <Section title={t('quiz.setup.length')}>

@@ -15,7 +15,7 @@ import { useOpenQuizSetup } from '../../hooks/useOpenQuizSetup';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useUserMutation } from '../../hooks/useUserData';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { spacing, useTextScale } from '../../theme';
 import { countScore, getPercentage } from '../../utils/score';
 import { MissedNounRow } from './MissedNounRow';
 import { ScoreRing } from './ScoreRing';
@@ -50,6 +50,26 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
     return noun && !answer.isCorrect ? [{ noun, answer }] : [];
   });
   const entryIds = misses.map(({ noun }) => noun.id);
+  // With large text, two fixed buttons would cover the missed nouns.
+  const { isStacked } = useTextScale();
+  const buttons = (
+    <>
+      {misses.length > 0 && (
+        <Button
+          icon="rotate-ccw"
+          label={t('quiz.results.retry', { count: misses.length })}
+          onPress={() =>
+            startQuiz({ source: { kind: 'retry', entryIds }, length: entryIds.length })
+          }
+        />
+      )}
+      <Button
+        variant={misses.length > 0 ? 'secondary' : 'primary'}
+        label={t('quiz.results.newQuiz')}
+        onPress={() => openQuizSetup()}
+      />
+    </>
+  );
 
   return (
     <Screen
@@ -61,24 +81,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
           style={styles.closeButton}
         />
       }
-      footer={
-        <>
-          {misses.length > 0 && (
-            <Button
-              icon="rotate-ccw"
-              label={t('quiz.results.retry', { count: misses.length })}
-              onPress={() =>
-                startQuiz({ source: { kind: 'retry', entryIds }, length: entryIds.length })
-              }
-            />
-          )}
-          <Button
-            variant={misses.length > 0 ? 'secondary' : 'primary'}
-            label={t('quiz.results.newQuiz')}
-            onPress={() => openQuizSetup()}
-          />
-        </>
-      }
+      footer={!isStacked && buttons}
     >
       <ScrollContent>
         <View style={[styles.summary, misses.length === 0 && styles.centered]}>
@@ -109,6 +112,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
             <Button variant="secondary" label={t('common.retry')} onPress={() => saveAnswers()} />
           </>
         )}
+        {isStacked && buttons}
         {misses.length > 0 && (
           <Section title={t('quiz.results.missed')}>
             <RowGroup>

@@ -5,21 +5,23 @@ import Svg, { Circle } from 'react-native-svg';
 import { useDirection } from '../../components/DirectionView';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useTheme } from '../../theme';
+import { spacing, useTextScale, useTheme } from '../../theme';
 import { getPercentage, type Score } from '../../utils/score';
 
 const DIAMETER = 168;
 const STROKE_WIDTH = 12;
-const CENTER = DIAMETER / 2;
-const RADIUS = CENTER - STROKE_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
 export function ScoreRing({ score }: { score: Score }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNumber, formatPercentage } = useFormatters();
   const percentage = getPercentage(score);
-  const circle = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+  const { fontScale, columnWidth } = useTextScale();
+  const diameter = Math.min(DIAMETER * fontScale, columnWidth - 2 * spacing.lg);
+  const center = diameter / 2;
+  const radius = center - STROKE_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circle = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH, fill: 'none' };
   const scoreLabel = t('quiz.scoreLabel', {
     correct: score.correctCount,
     answered: score.answerCount,
@@ -28,7 +30,7 @@ export function ScoreRing({ score }: { score: Score }): ReactElement {
     <View
       accessible
       aria-label={`${formatPercentage(percentage)}, ${scoreLabel}`}
-      style={styles.ring}
+      style={[styles.ring, { width: diameter, height: diameter }]}
     >
       <View
         style={[
@@ -36,31 +38,28 @@ export function ScoreRing({ score }: { score: Score }): ReactElement {
           useDirection() === 'rtl' ? styles.counterclockwise : styles.clockwise,
         ]}
       >
-        <Svg width={DIAMETER} height={DIAMETER}>
+        <Svg width={diameter} height={diameter}>
           <Circle {...circle} stroke={colors.border} />
           {percentage > 0 && (
             <Circle
               {...circle}
               stroke={colors.text}
               strokeLinecap="round"
-              strokeDasharray={[(CIRCUMFERENCE * percentage) / 100, CIRCUMFERENCE]}
+              strokeDasharray={[(circumference * percentage) / 100, circumference]}
             />
           )}
         </Svg>
       </View>
-      <Text size="headword" typeface="serif" weight="medium" maxFontSizeMultiplier={1}>
+      <Text size="headword" typeface="serif" weight="medium">
         {formatPercentage(percentage)}
       </Text>
-      <Text
-        color="textMuted"
-        maxFontSizeMultiplier={1.4}
-      >{`${formatNumber(score.correctCount)}/${formatNumber(score.answerCount)}`}</Text>
+      <Text color="textMuted">{`${formatNumber(score.correctCount)}/${formatNumber(score.answerCount)}`}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   clockwise: { transform: [{ rotate: '-90deg' }] },
   counterclockwise: { transform: [{ scaleX: -1 }, { rotate: '-90deg' }] },
 });

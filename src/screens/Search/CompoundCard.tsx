@@ -4,22 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '../../components/Card';
 import { EntryRow } from '../../components/EntryRow';
-import { HeadwordText, useHeadwordSize } from '../../components/HeadwordText';
+import { HeadwordText, useFittedLemma } from '../../components/HeadwordText';
 import { RichText } from '../../components/RichText';
 import { Section } from '../../components/Section';
+import { CARD_INSETS } from '../../components/useScaledFontSize';
 import { createStyles, fontSizes, spacing } from '../../theme';
 import { formatHeadword } from '../../utils/articles';
 
 export function CompoundCard({ compound }: { compound: CompoundSplit }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const size = useHeadwordSize(compound.word, 4 * spacing.lg, fontSizes.heading);
+  const { size } = useFittedLemma(
+    { lemma: compound.word, hyphenatedLemma: compound.word },
+    CARD_INSETS,
+    fontSizes.heading,
+  );
   return (
     <Section title={t('search.compoundTitle')}>
       <RowGroup>
         {[compound.head, ...compound.headHomonyms].map((head) => (
           <View key={head.id} style={styles.header}>
-            <HeadwordText headword={{ ...head, lemma: compound.word }} size={size} />
+            <HeadwordText headword={{ ...head, lemma: compound.word }} size={size} hasFixedSize />
             <RichText
               text={`${t('search.compoundInferred', { head: formatHeadword(head) })} (${head.translation.text})`}
               hasArticleColors={!head.isPluralOnly}

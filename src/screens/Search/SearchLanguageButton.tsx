@@ -15,7 +15,8 @@ export function SearchLanguageButton({ hasQuery }: { hasQuery: boolean }): React
   const styles = useStyles();
   const language = useSetting('searchLanguage');
   const updateSettings = useUpdateSettings();
-  const isAbbreviated = useTextScale().isNarrow && hasQuery;
+  const { isNarrow, isStacked } = useTextScale();
+  const isAbbreviated = isStacked || (isNarrow && hasQuery);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -25,11 +26,7 @@ export function SearchLanguageButton({ hasQuery }: { hasQuery: boolean }): React
         style={styles.target}
       >
         <View style={styles.button}>
-          <Text
-            weight="medium"
-            language={isAbbreviated ? 'en' : language}
-            maxFontSizeMultiplier={1.2}
-          >
+          <Text weight="medium" language={isAbbreviated ? 'en' : language}>
             {isAbbreviated ? language.toUpperCase() : LANGUAGE_NAMES[language]}
           </Text>
           <Icon name="chevron-down" size={sizes.iconSmall} />

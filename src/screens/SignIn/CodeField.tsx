@@ -44,7 +44,7 @@ export function CodeField({ label, value, isInvalid, onChange }: CodeFieldProps)
               isFocused && index === value.length && fieldStyles.focused,
             ]}
           >
-            <Text size="heading" weight="bold" language="en" maxFontSizeMultiplier={1.5}>
+            <Text size="heading" weight="bold" language="en">
               {value[index]}
             </Text>
           </View>

@@ -5,8 +5,8 @@ import {
   createStyles,
   fontSizes,
   getFontStyle,
-  MAX_FONT_SCALE,
   spacing,
+  useTextScale,
   useTheme,
 } from '../../theme';
 import { useFieldStyles } from './useFieldStyles';
@@ -31,6 +31,7 @@ export function EmailField({
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const { colors, isDark } = useTheme();
+  const fontSize = fontSizes.large * useTextScale().fontScale;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <DirectionView direction="ltr">
@@ -49,7 +50,7 @@ export function EmailField({
         enterKeyHint="send"
         submitBehavior="submit"
         maxLength={MAX_ADDRESS_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        allowFontScaling={false}
         placeholder="name@example.com"
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.text}
@@ -58,6 +59,7 @@ export function EmailField({
           fieldStyles.field,
           fieldStyles.withoutOutline,
           styles.input,
+          { fontSize },
           isFocused && fieldStyles.focused,
           isInvalid && fieldStyles.invalid,
         ]}
@@ -70,7 +72,6 @@ const useStyles = createStyles((colors) => ({
   input: {
     ...getFontStyle('sans', 'regular', 'en'),
     paddingHorizontal: spacing.lg,
-    fontSize: fontSizes.large,
     color: colors.text,
   },
 }));

@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { useTextScale } from '../../theme';
 
 interface FormScreenProps {
   title: string;
@@ -18,11 +19,12 @@ export function FormScreen({
   action,
   children,
 }: PropsWithChildren<FormScreenProps>): ReactElement {
+  const titleSize = useTextScale().isStacked ? 'heading' : 'title';
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen header={<BackHeader />} footer={<Button {...action} />}>
         <ScrollContent>
-          <Text role="heading" size="title" typeface="serif" weight="medium">
+          <Text role="heading" size={titleSize} typeface="serif" weight="medium">
             {title}
           </Text>
           <Text color="textMuted">{message}</Text>

@@ -18,7 +18,7 @@ function DeviceDrawing({ rotation }: { rotation: `${number}deg` }): ReactElement
     <View style={[styles.device, { transform: [{ rotate: rotation }] }]}>
       <View style={styles.speaker} />
       {NOUNS.map(({ gender, lemma }) => (
-        <GermanText key={gender} size="body" weight="medium" allowFontScaling={false}>
+        <GermanText key={gender} size="body" weight="medium" hasFixedSize>
           <Span color={gender}>{ARTICLE_BY_GENDER[gender]}</Span> {lemma}
         </GermanText>
       ))}

@@ -3,22 +3,25 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { SessionSummary } from '../../database/statistics';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, spacing, useTextScale } from '../../theme';
 import { getPercentage } from '../../utils/score';
 
 const BAR_HEIGHT = 96;
 
-/** `sessions` is newest first. Screen readers get the same figures from the list below it. */
+/** `sessions` is newest first. The list below repeats the figures, for screen readers and large text. */
 export function SessionBars({ sessions }: { sessions: SessionSummary[] }): ReactElement {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
+  const hasLabels = !useTextScale().isStacked;
   return (
     <View aria-hidden style={styles.chart}>
       {[...sessions].reverse().map((session) => (
         <View key={session.id} style={styles.column}>
-          <Text size="micro" color="textMuted" maxFontSizeMultiplier={1}>
-            {formatNumber(getPercentage(session))}
-          </Text>
+          {hasLabels && (
+            <Text size="micro" color="textMuted">
+              {formatNumber(getPercentage(session))}
+            </Text>
+          )}
           <View
             style={[
               styles.bar,

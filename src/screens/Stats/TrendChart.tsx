@@ -45,7 +45,7 @@ export function TrendChart({ days }: { days: DayScore[] }): ReactElement {
     >
       <View style={styles.axis}>
         {GRID_PERCENTAGES.map((percentage) => (
-          <Text key={percentage} size="micro" color="textMuted" maxFontSizeMultiplier={1.4}>
+          <Text key={percentage} size="micro" color="textMuted">
             {formatPercentage(percentage)}
           </Text>
         ))}

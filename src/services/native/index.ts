@@ -3,6 +3,7 @@ import { AccessibilityInfo, Linking } from 'react-native';
 import type { Services } from '../types';
 import { buildSettings } from './buildSettings';
 import { openDictionary } from './dictionaryDatabase';
+import { fontScaleSetting } from './fontScaleSetting';
 import { haptics } from './haptics';
 import { createIdentityProvider } from './identityProvider';
 import { layoutDirection } from './layoutDirection';
@@ -24,6 +25,7 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     openUserDatabase,
     speaker: createSpeaker(),
     layoutDirection,
+    fontScaleSetting,
     haptics,
     server: createNetworkConnection(buildSettings.apiBaseUrl ?? ''),
     tokenStorage,

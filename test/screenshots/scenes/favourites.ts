@@ -16,10 +16,10 @@ export const favouritesScenes: Scenes = {
     await capture('favourites');
     await app.getButton(app.t('common.removeFavourite', { word: 'Tisch' })).click();
     await capture('favourites-undo');
+    const nouns = app.t('common.nounCount', { count: 3 });
     await app
-      .getButton(
-        app.t('favourites.quizWithCount', { nouns: app.t('common.nounCount', { count: 3 }) }),
-      )
+      .getButton(app.t('favourites.quizWithCount', { nouns }))
+      .or(app.getButton(app.t('favourites.quiz')))
       .click();
     await capture('quiz-setup-too-few');
   },

@@ -8,10 +8,11 @@ import { Icon } from '../../../components/Icon';
 import { LocalizedContent } from '../../../components/LocalizedContent';
 import { Section } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
+import { CARD_INSETS } from '../../../components/useScaledFontSize';
 import { useRuleHint } from '../../../hooks/useRuleHint';
 import { useInterfaceLanguage } from '../../../i18n/useInterfaceLanguage';
 import type { AppNavigation } from '../../../navigation/types';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { listArticles } from '../../../utils/articles';
 import { removeGermanMarkup } from '../../../utils/germanMarkup';
 
@@ -38,6 +39,7 @@ export function RuleNote({ noun, rule }: { noun: EntrySummary; rule: NounRule })
               content={hint}
               requestedLanguage={interfaceLanguage}
               hasArticleColors
+              reservedWidth={CARD_INSETS + 2 * (sizes.icon + spacing.md)}
             />
           </View>
           <Icon name="chevron-right" color="textMuted" />
