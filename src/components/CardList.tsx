@@ -14,7 +14,7 @@ interface CardListProps<Item> extends Pick<
 }
 
 /** A virtualised list whose rows form one card. */
-export function CardList<Item extends { id: number }>({
+export function CardList<Item extends { id: number | string }>({
   items,
   renderRow,
   ...props

@@ -1,11 +1,16 @@
 import type { NounRule } from '@wortfarbe/dictionary';
 import { useTranslation } from 'react-i18next';
+import { formatHeadword, type Headword } from '../utils/articles';
 
-/** Returns the rule's explanation, which says so if `noun` is an exception, or null without a rule. */
-export function useRuleHint(noun: { lemma: string }, rule: NounRule | null): string | null {
+/** Returns how `rule` applies to `noun`, or null without a rule. */
+export function useRuleHint(noun: Headword, rule: NounRule | null): string | null {
   const { t } = useTranslation();
   if (rule === null) {
     return null;
+  }
+  if (rule.slug === 'compound' && rule.ending && !rule.isException && noun.genders.length === 1) {
+    const headLemma = rule.ending.charAt(0).toUpperCase() + rule.ending.slice(1);
+    return t('rules.compoundHint', { head: formatHeadword({ ...noun, lemma: headLemma }) });
   }
   return rule.isException
     ? `${rule.explanation.text} ${t('rules.exceptionHint', { lemma: noun.lemma })}`

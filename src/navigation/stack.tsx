@@ -3,6 +3,7 @@ import { AboutScreen } from '../screens/About/AboutScreen';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { ArticleRuleScreen } from '../screens/ArticleRule/ArticleRuleScreen';
 import { ArticleRulesScreen } from '../screens/ArticleRules/ArticleRulesScreen';
+import { CategoriesScreen } from '../screens/Categories/CategoriesScreen';
 import { CategoryScreen } from '../screens/Category/CategoryScreen';
 import { EntryScreen } from '../screens/Entry/EntryScreen';
 import { PronounOverviewScreen } from '../screens/PronounOverview/PronounOverviewScreen';
@@ -18,6 +19,7 @@ export const sharedScreens = (
   <Stack.Group>
     <Stack.Screen name="Entry" component={EntryScreen} />
     <Stack.Screen name="PronounOverview" component={PronounOverviewScreen} />
+    <Stack.Screen name="Categories" component={CategoriesScreen} />
     <Stack.Screen name="Category" component={CategoryScreen} />
     <Stack.Screen name="ArticleRules" component={ArticleRulesScreen} />
     <Stack.Screen name="ArticleRule" component={ArticleRuleScreen} />

@@ -21,6 +21,7 @@ export type StackParamList = {
   Quiz: undefined;
   Results: undefined;
   Entry: { entryId: number; formKey?: string };
+  Categories: undefined;
   Category: { slug: string };
   PronounOverview: undefined;
   ArticleRules: undefined;

@@ -7,6 +7,7 @@ import { EntryRow } from '../../components/EntryRow';
 import { Screen } from '../../components/Screen';
 import { BackHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
+import { StarButton } from '../../components/StarButton';
 import { QueryView } from '../../components/StateView';
 import { useCategories } from '../../hooks/useCategories';
 import { useDictionaryQuery } from '../../hooks/useDictionaryQuery';
@@ -36,7 +37,9 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>): ReactElement
         {(nouns) => (
           <CardList
             items={nouns}
-            renderRow={(noun) => <EntryRow entry={noun} />}
+            renderRow={(noun) => (
+              <EntryRow entry={noun} caption={noun.cefr} action={<StarButton entry={noun} />} />
+            )}
             ListHeaderComponent={<Section title={t('common.nounCount', { count: nouns.length })} />}
           />
         )}

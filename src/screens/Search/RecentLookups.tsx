@@ -1,7 +1,7 @@
 import { loadEntrySummaries } from '@wortfarbe/dictionary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/CardList';
 import { EntryRow } from '../../components/EntryRow';
 import { ScrollContent } from '../../components/Screen';
@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { clearLookups, listLookupIds } from '../../database/lookups';
 import { useUserMutation, useUserQuery } from '../../hooks/useUserData';
 import { sizes, spacing } from '../../theme';
+import { CategoriesLink } from './CategoriesLink';
 import { SearchHint } from './SearchHint';
 
 export function RecentLookups({
@@ -37,12 +38,18 @@ export function RecentLookups({
         entries.length === 0 ? (
           <ScrollContent>
             <SearchHint onSuggestQuery={onSuggestQuery} />
+            <CategoriesLink />
           </ScrollContent>
         ) : (
           <CardList
             items={entries}
             renderRow={(entry) => <EntryRow entry={entry} />}
-            ListHeaderComponent={<Section title={t('search.recent')} action={clearButton} />}
+            ListHeaderComponent={
+              <View style={styles.header}>
+                <CategoriesLink />
+                <Section title={t('search.recent')} action={clearButton} />
+              </View>
+            }
           />
         )
       }
@@ -51,6 +58,7 @@ export function RecentLookups({
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.md },
   clearButton: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

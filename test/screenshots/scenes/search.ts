@@ -39,12 +39,14 @@ export const searchScenes: Scenes = {
   },
 
   async category({ app, capture }) {
-    await app.openEntry('der Apfel');
-    await app.page
-      .getByRole('button')
-      .filter({ hasText: await app.getCategoryName('fruit') })
-      .last()
-      .click();
+    await app.getButton(app.t('search.categories')).click();
+    await capture('categories');
+    await app.search('xqzzy');
+    await capture('categories-no-match');
+    const categoryName = await app.getCategoryName('kitchen');
+    await app.search(categoryName);
+    await app.getButton(categoryName).click();
+    await app.getButton(app.t('common.addFavourite', { word: 'Küche' })).click();
     await capture('category');
   },
 

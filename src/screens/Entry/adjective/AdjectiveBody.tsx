@@ -22,7 +22,7 @@ export function AdjectiveBody({ entry, ...formsProps }: BodyProps<'adjective'>):
   const isComparable = comparatives.length > 0;
   const options = DEGREES.map((value) => ({
     value,
-    label: capitalize(t(`grammar.degrees.${value}`)),
+    label: capitalize(t(`grammar.shortDegrees.${value}`)),
   }));
   return (
     <>
