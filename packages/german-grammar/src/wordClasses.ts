@@ -30,6 +30,9 @@ export interface Contraction {
   article: string;
 }
 
+export const TWO_WAY_USES = ['location', 'direction'] as const;
+export type TwoWayUse = (typeof TWO_WAY_USES)[number];
+
 export interface TwoWayExample {
   german: string;
   english: string;
@@ -41,7 +44,7 @@ export interface PrepositionGrammar {
   position: PrepositionPosition;
   contractions: Contraction[];
   /** Set for two-way prepositions: `location` (wo?) is dative, `direction` (wohin?) accusative. */
-  twoWay: { location: TwoWayExample; direction: TwoWayExample } | null;
+  twoWay: Record<TwoWayUse, TwoWayExample> | null;
 }
 
 export const CONJUNCTION_KINDS = [

@@ -1,5 +1,5 @@
 import { textKeys } from '@wortfarbe/dictionary';
-import { inflectEntry } from '@wortfarbe/german-grammar';
+import { inflectEntry, TWO_WAY_USES } from '@wortfarbe/german-grammar';
 
 import type { ContentEntry } from './entryRows';
 import type { Content } from './readContent';
@@ -80,11 +80,19 @@ function listExampleKeys({ examples }: Content): string[] {
   });
 }
 
+/** The keys under which the wo and wohin sentences in prepositions/ can be translated. */
+function listTwoWayExampleKeys({ entries }: Content): string[] {
+  return entries
+    .filter(({ row }) => row.wordType === 'preposition' && row.grammar.twoWay !== null)
+    .flatMap(({ row }) => TWO_WAY_USES.map((use) => textKeys.twoWayExample(row.id, use)));
+}
+
 function validateTexts(content: Content, entriesById: EntriesById): void {
   const englishTexts = content.texts.filter(({ row }) => row.language === 'en');
   const englishKeys = new Set([
     ...englishTexts.map(({ row }) => row.key),
     ...listExampleKeys(content),
+    ...listTwoWayExampleKeys(content),
   ]);
   const textKeyRows = content.texts.map(({ row, location }) => ({ row: row.key, location }));
   for (const { row: key, location } of [...listRequiredTextKeys(content), ...textKeyRows]) {

@@ -85,6 +85,22 @@ describe('loadEntry', () => {
     });
   });
 
+  it('translates the two-way examples of a preposition, with English as the fallback', async () => {
+    const entry = await loadEntry(database, IDS.in, { ...ENGLISH, translationLanguage: 'fr' });
+    expect(entry?.twoWayExamples).toEqual([
+      {
+        use: 'location',
+        german: 'Die Kinder sind *in der* Schule.',
+        translation: { text: 'Les enfants sont à l’école.', language: 'fr' },
+      },
+      {
+        use: 'direction',
+        german: 'Die Kinder gehen *in die* Schule.',
+        translation: { text: 'The children go to school.', language: 'en' },
+      },
+    ]);
+  });
+
   it('marks a note that fell back to English', async () => {
     expect((await loadEntry(database, IDS.in, FRENCH))?.note).toEqual({
       text: '[in] takes the dative for a location.',

@@ -1,4 +1,4 @@
-import type { GrammarByWordType } from '@wortfarbe/german-grammar';
+import { TWO_WAY_USES, type GrammarByWordType, type TwoWayUse } from '@wortfarbe/german-grammar';
 
 import type { DisplayLanguages, Language, WordType } from '../classifications';
 import type { Database } from '../database';
@@ -57,6 +57,24 @@ async function loadCellExamples(
   );
 }
 
+async function loadTwoWayExamples(
+  database: Database,
+  { id, grammar }: StoredEntry,
+  language: Language,
+): Promise<Entry['twoWayExamples']> {
+  const twoWay = 'twoWay' in grammar ? grammar.twoWay : null;
+  if (!twoWay) {
+    return [];
+  }
+  const getKey = (use: TwoWayUse) => textKeys.twoWayExample(id, use);
+  const texts = await loadTexts(database, TWO_WAY_USES.map(getKey), language);
+  return TWO_WAY_USES.map((use) => ({
+    use,
+    german: twoWay[use].german,
+    translation: texts.get(getKey(use)) ?? { text: twoWay[use].english, language: 'en' },
+  }));
+}
+
 async function loadRelatedEntries(
   database: Database,
   { annotations }: StoredEntry,
@@ -92,6 +110,7 @@ export async function loadEntry(
     notes,
     examples,
     cellExamples,
+    twoWayExamples,
     relatedEntries,
     categories,
     [nounRule = null],
@@ -100,6 +119,7 @@ export async function loadEntry(
     loadNotes(database, stored, interfaceLanguage),
     loadExamples(database, stored, translationLanguage),
     loadCellExamples(database, stored, translationLanguage),
+    loadTwoWayExamples(database, stored, translationLanguage),
     loadRelatedEntries(database, stored, translationLanguage),
     loadCategories(database, categorySlugs, interfaceLanguage),
     loadNounRules(database, [rule], interfaceLanguage),
@@ -117,6 +137,7 @@ export async function loadEntry(
     categories,
     rule: nounRule,
     cellExamples,
+    twoWayExamples,
   } as Entry;
 }
 

@@ -1,3 +1,5 @@
+import type { TwoWayUse } from '@wortfarbe/german-grammar';
+
 import type { Language, LocalizedText } from '../classifications';
 import type { Database } from '../database';
 import { selectRows, sql } from '../sql';
@@ -13,6 +15,8 @@ export const textKeys = {
   /** `position` counts an entry's rows in examples/ from 1. Their English is in that row. */
   example: (entryId: number, position: number) => `example.${entryId}.${position}`,
   cellExample: (entryId: number, formKey: string) => `cellExample.${entryId}.${formKey}`,
+  /** Their English is in the entry's row in prepositions/. */
+  twoWayExample: (entryId: number, use: TwoWayUse) => `twoWayExample.${entryId}.${use}`,
 };
 
 export type Texts = ReadonlyMap<string, LocalizedText>;

@@ -1,4 +1,4 @@
-import type { Gender, GrammarByWordType } from '@wortfarbe/german-grammar';
+import type { Gender, GrammarByWordType, TwoWayUse } from '@wortfarbe/german-grammar';
 
 import type { CefrLevel, Language, LocalizedText, UsageLabel, WordType } from '../classifications';
 
@@ -63,6 +63,10 @@ export interface Example {
   translation: LocalizedText;
 }
 
+export interface TwoWayUseExample extends Example {
+  use: TwoWayUse;
+}
+
 export interface PronounKindNotes {
   usage: LocalizedText;
   mistake: LocalizedText;
@@ -83,6 +87,8 @@ interface EntryDetails extends EntrySummary {
   separableVerbs: EntrySummary[];
   /** Example sentences by form key, for pronouns, articles and question words. */
   cellExamples: Record<string, Example>;
+  /** The wo and the wohin sentence of a two-way preposition. Empty for other entries. */
+  twoWayExamples: TwoWayUseExample[];
   kindNotes: PronounKindNotes | null;
   declinesAlike: EntrySummary[];
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press } from '../../../../test/renderApp';
+import { press, renderApp, typeQuery } from '../../../../test/renderApp';
 import { openEntry } from '../../../../test/openEntry';
 
 test('an adjective shows the tables of the chosen degree', async () => {
@@ -25,6 +25,18 @@ test.each([
   await openEntry(`${lemma}, ${wordType}`, lemma);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a two-way preposition shows its sentences in the translation language', async () => {
+  await renderApp();
+  await press('button', /^Translations.*English/);
+  await press('radio', 'Français');
+
+  typeQuery('hinter');
+  await press('button', /^hinter, preposition, /);
+
+  expect(await screen.findByText('Le vélo est derrière la maison.')).toBeOnTheScreen();
+  expect(screen.getByText('Je mets le vélo derrière la maison.')).toBeOnTheScreen();
 });
 
 test('a search for a contraction selects it', async () => {

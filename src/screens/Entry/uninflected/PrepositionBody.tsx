@@ -11,15 +11,13 @@ import { RevealTarget } from '../RevealingScroll';
 import type { BodyProps } from '../types';
 import { Usage } from '../Usage';
 
-const TWO_WAY_USES = ['location', 'direction'] as const;
-
 export function PrepositionBody({
   entry,
   forms,
   selection,
 }: BodyProps<'preposition'>): ReactElement {
   const { t } = useTranslation();
-  const { cases, position, contractions, twoWay } = entry.grammar;
+  const { cases, position, contractions } = entry.grammar;
   const contractionRows = contractions.map(({ article }) => {
     const label = `${entry.lemma} ${article}`;
     return { label, fullLabel: label, cell: getCell(forms, `contraction.${article}`) };
@@ -38,17 +36,14 @@ export function PrepositionBody({
         </RowGroup>
         {position !== 'before' && <Notice text={t(`entry.preposition.positions.${position}`)} />}
       </Section>
-      {twoWay && (
+      {entry.twoWayExamples.length > 0 && (
         <Section title={t('entry.preposition.twoWay')}>
           <RowGroup>
-            {TWO_WAY_USES.map((use) => (
+            {entry.twoWayExamples.map(({ use, ...example }) => (
               <ExampleSentence
                 key={use}
                 caption={t(`entry.preposition.${use}`)}
-                example={{
-                  german: twoWay[use].german,
-                  translation: { text: twoWay[use].english, language: 'en' },
-                }}
+                example={example}
               />
             ))}
           </RowGroup>
