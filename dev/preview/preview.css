@@ -45,9 +45,8 @@ body {
   background: light-dark(#f8f6f1, #121316);
 }
 
-/* A phone draws no focus ring around a modal. */
-div:has(> [aria-modal]),
-[aria-modal] {
+/* A phone draws no focus ring around the scrim of a modal. */
+[aria-modal] [aria-hidden='true'] {
   outline: none;
 }
 

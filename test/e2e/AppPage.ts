@@ -117,7 +117,7 @@ export class AppPage {
       translationLanguage,
       interfaceLanguage: this.language,
     });
-    const cardLines = cardText.replace(/[\u2066-\u2069]/g, '').split('\n');
+    const cardLines = cardText.replace(/[\u00ad\u2066-\u2069]/g, '').split('\n');
     const noun = homonyms.find(({ translation }) => cardLines.includes(translation.text));
     if (!noun) {
       throw new Error(

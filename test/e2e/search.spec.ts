@@ -66,3 +66,11 @@ test('acceptance 12: the dark theme keeps the article colours', async ({ page })
     'rgb(28, 30, 34)',
   );
 });
+
+test('clearing the query focuses the field for the next word', async ({ page }) => {
+  await app.search('Apfel');
+
+  await app.getButton('Clear search').click();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

@@ -43,7 +43,9 @@ export function Question({ noun, answer, isPaused }: QuestionProps): ReactElemen
   useAutoplay(spokenText);
   const advanceIfAllowed = answer && !isInputLocked ? advance : undefined;
   const scrollRef = useRef<ScrollView>(null);
-  const feedbackHeight = FEEDBACK_HEIGHTS[useTextScale().isNarrow ? 'narrow' : 'regular'];
+  const { isNarrow, isStacked } = useTextScale();
+  const continueLabel = t(isStacked ? 'quiz.resume.confirm' : 'quiz.continue');
+  const feedbackHeight = FEEDBACK_HEIGHTS[isNarrow ? 'narrow' : 'regular'];
 
   // Scrolls only if the feedback exceeds feedbackHeight, as it does with large text.
   function revealFeedback(): void {
@@ -80,13 +82,9 @@ export function Question({ noun, answer, isPaused }: QuestionProps): ReactElemen
       />
       {/* Laid out but transparent before the answer, so that the buttons never move. */}
       <View aria-hidden={!answer} style={!answer && styles.hidden}>
-        <Touchable
-          label={t('quiz.continue')}
-          onPress={advanceIfAllowed}
-          style={styles.continueButton}
-        >
+        <Touchable label={continueLabel} onPress={advanceIfAllowed} style={styles.continueButton}>
           <Text size="caption" color="textMuted" isCentered>
-            {t('quiz.continue')}
+            {continueLabel}
           </Text>
         </Touchable>
       </View>

@@ -45,3 +45,11 @@ test('a category chip lists the nouns of that category', async () => {
 
   expect(await screen.findByRole('button', { name: /^die Banane, / })).toBeOnTheScreen();
 });
+
+test('the rule note of a compound names its last noun', async () => {
+  await openEntry('der Kühlschrank');
+
+  expect(
+    screen.getByText('A compound noun takes the article of its last noun: der Schrank.'),
+  ).toBeOnTheScreen();
+});
