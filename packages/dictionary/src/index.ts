@@ -17,10 +17,13 @@ export { foldText } from './text/foldText';
 
 // What the builder shares with the queries.
 export type { Annotations, RuleReference } from './entries/details';
+export type { ObjectTemplate } from './entries/storedObjects';
 export { getQuizEligibility } from './entries/summaries';
 export { textKeys } from './entries/texts';
 export { encodeFacets, type Facet } from './facets';
-export type { CompoundRole } from './search/splitCompound';
+export { getLanguageId } from './languageIds';
+export { COMPOUND_ROLES, type CompoundRole } from './search/splitCompound';
 export { getLetterMask } from './text/editDistance';
 export { removeSpaces } from './text/foldText';
 export * from './text/indexKeys';
+export { getSpellingPrefix } from './text/spellingPrefix';

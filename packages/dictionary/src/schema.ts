@@ -1,7 +1,7 @@
 import type { Database } from './database';
 
 /** Identifies a dictionary file with the tables below. Increment it when they change. */
-export const DICTIONARY_FORMAT = 'wortfarbe-dictionary-1';
+export const DICTIONARY_FORMAT = 'wortfarbe-dictionary-2';
 
 /** Separates the senses in `translations.text` and `translations.folded_text`. */
 export const SENSE_SEPARATOR = '|';
@@ -17,16 +17,17 @@ CREATE TABLE entries (
 );
 CREATE INDEX entries_by_rank ON entries (rank, facets);
 CREATE TABLE entry_details (
-  id INTEGER PRIMARY KEY, ipa TEXT, grammar_fields_id INTEGER NOT NULL,
-  grammar_values TEXT NOT NULL, annotations TEXT NOT NULL
+  id INTEGER PRIMARY KEY, ipa TEXT, grammar_template_id INTEGER NOT NULL, grammar TEXT NOT NULL,
+  annotations_template_id INTEGER NOT NULL, annotations TEXT NOT NULL
 );
-CREATE TABLE grammar_fields (id INTEGER PRIMARY KEY, names TEXT NOT NULL);
+CREATE TABLE object_templates (id INTEGER PRIMARY KEY, template TEXT NOT NULL);
 CREATE TABLE translations (
-  language TEXT, rank INTEGER, facets INTEGER NOT NULL, text TEXT NOT NULL, folded_text TEXT,
-  PRIMARY KEY (language, rank)
+  language_id INTEGER, rank INTEGER, facets INTEGER NOT NULL, text TEXT NOT NULL, folded_text TEXT,
+  PRIMARY KEY (language_id, rank)
 ) WITHOUT ROWID;
+CREATE TABLE text_keys (id INTEGER NOT NULL, key TEXT PRIMARY KEY) WITHOUT ROWID;
 CREATE TABLE texts (
-  key TEXT, language TEXT, text TEXT NOT NULL, PRIMARY KEY (key, language)
+  key_id INTEGER, language_id INTEGER, text TEXT NOT NULL, PRIMARY KEY (key_id, language_id)
 ) WITHOUT ROWID;
 CREATE TABLE categories (
   slug TEXT PRIMARY KEY, icon TEXT NOT NULL, askable_noun_count INTEGER NOT NULL
@@ -43,29 +44,29 @@ CREATE TABLE quiz_nouns (
   source TEXT, position INTEGER, id INTEGER NOT NULL, PRIMARY KEY (source, position)
 ) WITHOUT ROWID;
 CREATE TABLE terms (
-  language TEXT, key TEXT, rank INTEGER, facets INTEGER NOT NULL, sense INTEGER NOT NULL,
-  shared_length INTEGER NOT NULL, letter_mask INTEGER NOT NULL, PRIMARY KEY (language, key, rank)
+  language_id INTEGER, key TEXT, rank INTEGER, facets INTEGER NOT NULL, sense INTEGER NOT NULL,
+  shared_length INTEGER NOT NULL, letter_mask INTEGER NOT NULL, PRIMARY KEY (language_id, key, rank)
 ) WITHOUT ROWID;
 CREATE TABLE term_initials (
-  language TEXT, letter TEXT, PRIMARY KEY (language, letter)
+  language_id INTEGER, letter TEXT, PRIMARY KEY (language_id, letter)
 ) WITHOUT ROWID;
 CREATE TABLE lemma_suffixes (
   key TEXT, rank INTEGER, facets INTEGER NOT NULL, shared_length INTEGER NOT NULL,
   PRIMARY KEY (key, rank)
 ) WITHOUT ROWID;
 CREATE TABLE translation_blocks (
-  language TEXT NOT NULL, first_rank INTEGER NOT NULL, last_rank INTEGER NOT NULL,
+  language_id INTEGER NOT NULL, first_rank INTEGER NOT NULL, last_rank INTEGER NOT NULL,
   facets INTEGER NOT NULL, folded_text TEXT NOT NULL
 );
-CREATE UNIQUE INDEX translation_blocks_by_rank ON translation_blocks (language, first_rank);
+CREATE UNIQUE INDEX translation_blocks_by_rank ON translation_blocks (language_id, first_rank);
 CREATE TABLE form_keys (id INTEGER PRIMARY KEY, form_key TEXT NOT NULL);
 CREATE TABLE forms (
-  key TEXT, rank INTEGER, form_key_id INTEGER, spelling TEXT,
-  PRIMARY KEY (key, rank, form_key_id, spelling)
+  key TEXT, rank INTEGER, form_key_id INTEGER, spelling_prefix TEXT,
+  PRIMARY KEY (key, rank, form_key_id, spelling_prefix)
 ) WITHOUT ROWID;
 CREATE TABLE compound_parts (
-  key TEXT, rank INTEGER, role TEXT, spelling TEXT, frequency INTEGER NOT NULL,
-  PRIMARY KEY (key, rank, role)
+  key TEXT, rank INTEGER, role_index INTEGER, spelling TEXT, frequency INTEGER NOT NULL,
+  PRIMARY KEY (key, rank, role_index)
 ) WITHOUT ROWID;
 `;
 

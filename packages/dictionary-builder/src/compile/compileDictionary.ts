@@ -8,17 +8,21 @@ import { createAnnotator } from './annotateEntries';
 import { filterNouns, rankEntries } from './rankEntries';
 import { createRowWriter } from './rowWriter';
 import { writeCompoundParts } from './writeCompoundParts';
-import { writeEntries, writeTexts } from './writeEntries';
+import { writeEntries, writeEntryDetails, writeTexts } from './writeEntries';
 import { writeForms } from './writeForms';
 import { writeArticleRules, writeCategories, writeQuizNouns } from './writeNounTables';
 import { writeLemmaSuffixes, writeTerms } from './writeTerms';
 import { writeTranslations } from './writeTranslations';
 
+/** Twice the default, which leaves less space unused after the long rows of translation_blocks. */
+const PAGE_SIZE_BYTES = 8192;
+
 function writeTables(connection: Connection, content: Content): void {
   const entries = rankEntries(content);
   const nouns = filterNouns(entries);
   const ruleMatches = matchArticleRules(nouns, content.rules);
-  writeEntries(connection, entries, createAnnotator(content, entries, ruleMatches));
+  writeEntries(connection, entries);
+  writeEntryDetails(connection, entries, createAnnotator(content, entries, ruleMatches));
   writeTexts(connection, content);
   writeCategories(connection, content, nouns);
   writeQuizNouns(connection, nouns);
@@ -46,6 +50,7 @@ export function compileDictionary(
   const content = readContent(contentDirectory);
   validateReferences(content);
   const connection = new Sqlite(':memory:');
+  connection.pragma(`page_size = ${PAGE_SIZE_BYTES}`);
   connection.exec(DICTIONARY_SCHEMA);
   connection.transaction(writeTables)(connection, content);
   connection.prepare('VACUUM INTO ?').run(filePath);

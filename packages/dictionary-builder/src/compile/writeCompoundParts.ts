@@ -1,4 +1,9 @@
-import { listGermanKeys, removeSpaces, type CompoundRole } from '@wortfarbe/dictionary';
+import {
+  COMPOUND_ROLES,
+  listGermanKeys,
+  removeSpaces,
+  type CompoundRole,
+} from '@wortfarbe/dictionary';
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { RankedEntry, RankedNoun } from './rankEntries';
@@ -55,7 +60,7 @@ export function writeCompoundParts(connection: Connection, entries: readonly Ran
           writePart(
             removeSpaces(key),
             entry.rank,
-            role,
+            COMPOUND_ROLES.indexOf(role),
             lowerCaseSpelling === key ? null : lowerCaseSpelling,
             frequency,
           );

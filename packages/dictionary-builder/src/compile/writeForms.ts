@@ -1,4 +1,9 @@
-import { ALTERNATIVE_SPELLING_KEY, foldText, removeReflexivePronoun } from '@wortfarbe/dictionary';
+import {
+  ALTERNATIVE_SPELLING_KEY,
+  foldText,
+  getSpellingPrefix,
+  removeReflexivePronoun,
+} from '@wortfarbe/dictionary';
 import { listSearchForms, type SearchForm } from '@wortfarbe/german-grammar';
 import type { Database as Connection } from 'better-sqlite3';
 
@@ -27,7 +32,7 @@ export function writeForms(
     for (const entry of entries) {
       for (const { form, formKey } of listIndexedForms(entry, spellingsById.get(entry.id))) {
         const key = foldText(form);
-        writeForm(key, entry.rank, getFormKeyId(formKey), form === key ? '' : form);
+        writeForm(key, entry.rank, getFormKeyId(formKey), getSpellingPrefix(key, form));
       }
     }
   });

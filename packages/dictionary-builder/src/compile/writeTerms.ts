@@ -1,6 +1,7 @@
 import {
   LANGUAGES,
   foldText,
+  getLanguageId,
   getLetterMask,
   listGermanKeys,
   listLemmaKeys,
@@ -26,12 +27,21 @@ function listKeysBySense(entry: RankedEntry, language: Language): string[][] {
 }
 
 function writeEntryTerms(writeTerm: RowWriter, entry: RankedEntry, language: Language): void {
+  const languageId = getLanguageId(language);
   const addKey = createKeyTracker();
   listKeysBySense(entry, language).forEach((keys, sense) => {
     for (const key of keys) {
       const sharedLength = addKey(key);
       if (sharedLength !== null) {
-        writeTerm(language, key, entry.rank, entry.facets, sense, sharedLength, getLetterMask(key));
+        writeTerm(
+          languageId,
+          key,
+          entry.rank,
+          entry.facets,
+          sense,
+          sharedLength,
+          getLetterMask(key),
+        );
       }
     }
   });
@@ -39,9 +49,9 @@ function writeEntryTerms(writeTerm: RowWriter, entry: RankedEntry, language: Lan
 
 export function writeTerms(connection: Connection, entries: readonly RankedEntry[]): void {
   const writeInitials = connection.prepare(`
-    INSERT INTO term_initials SELECT language, substr(key, position, 1) AS letter
+    INSERT INTO term_initials SELECT language_id, substr(key, position, 1) AS letter
     FROM terms, (SELECT 1 AS position UNION ALL SELECT 2)
-    WHERE language = ? GROUP BY letter ORDER BY count(*) DESC, letter LIMIT ${MAX_INITIAL_COUNT}`);
+    WHERE language_id = ? GROUP BY letter ORDER BY count(*) DESC, letter LIMIT ${MAX_INITIAL_COUNT}`);
   for (const language of LANGUAGES) {
     const translatedEntries = entries.filter(
       ({ translations }) => language === 'de' || language in translations,
@@ -49,7 +59,7 @@ export function writeTerms(connection: Connection, entries: readonly RankedEntry
     writeInBatches(connection, 'terms', (writeTerm) =>
       translatedEntries.forEach((entry) => writeEntryTerms(writeTerm, entry, language)),
     );
-    writeInitials.run(language);
+    writeInitials.run(getLanguageId(language));
   }
 }
 
@@ -68,7 +78,8 @@ export function writeLemmaSuffixes(connection: Connection, entries: readonly Ran
       const addKey = createKeyTracker();
       for (const key of listSuffixKeys(lemma)) {
         const sharedLength = addKey(key);
-        if (sharedLength !== null) {
+        // A suffix that starts an earlier one is always found through that one.
+        if (sharedLength !== null && sharedLength < key.length) {
           writeSuffix(key, rank, facets, sharedLength);
         }
       }

@@ -1,4 +1,10 @@
-import { LANGUAGES, SENSE_SEPARATOR, foldSense, type Language } from '@wortfarbe/dictionary';
+import {
+  LANGUAGES,
+  SENSE_SEPARATOR,
+  foldSense,
+  getLanguageId,
+  type Language,
+} from '@wortfarbe/dictionary';
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { RankedEntry } from './rankEntries';
@@ -31,7 +37,7 @@ function writeBlocks(writeBlock: RowWriter, language: Language, rows: Translatio
     const ranks = block.map(({ rank }) => rank);
     const facets = block.reduce((bits, row) => bits | row.facets, 0);
     const text = block.map(({ foldedText }) => foldedText).join(SENSE_SEPARATOR);
-    writeBlock(language, Math.min(...ranks), Math.max(...ranks), facets, text);
+    writeBlock(getLanguageId(language), Math.min(...ranks), Math.max(...ranks), facets, text);
   }
 }
 
@@ -39,9 +45,10 @@ export function writeTranslations(connection: Connection, entries: readonly Rank
   const writeTranslation = createRowWriter(connection, 'translations');
   const writeBlock = createRowWriter(connection, 'translation_blocks');
   for (const language of LANGUAGES) {
+    const languageId = getLanguageId(language);
     const rows = listRows(entries, language);
     for (const { rank, facets, text, foldedText } of rows) {
-      writeTranslation(language, rank, facets, text, foldedText === text ? null : foldedText);
+      writeTranslation(languageId, rank, facets, text, foldedText === text ? null : foldedText);
     }
     if (language !== 'de') {
       writeBlocks(writeBlock, language, rows);

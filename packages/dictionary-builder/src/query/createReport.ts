@@ -1,5 +1,6 @@
 import {
   LANGUAGES,
+  getLanguageId,
   WORD_TYPES,
   encodeFacets,
   type Database,
@@ -51,7 +52,7 @@ export async function createReport(
     ),
     translatedEntryCounts: await countByKey(
       LANGUAGES,
-      (language) => `translations WHERE language = '${language}'`,
+      (language) => `translations WHERE language_id = ${getLanguageId(language)}`,
     ),
     fileSizeBytes,
   };

@@ -3,13 +3,13 @@ import type { GrammarByWordType } from '@wortfarbe/german-grammar';
 import type { Language, UsageLabel, WordType } from '../classifications';
 import type { Database } from '../database';
 import { selectRows, sql, type SqlFragment } from '../sql';
-import { parseGrammar, selectGrammar } from './storedGrammar';
+import { ANNOTATIONS_COLUMN, GRAMMAR_COLUMN, parseStoredObject } from './storedObjects';
 import { createSummary, createSummaryColumns, type SummaryRow } from './summaries';
 import type { EntrySummary, NounRule } from './types';
 
 export type RuleReference = Pick<NounRule, 'slug' | 'isException' | 'ending'>;
 
-/** The JSON in `entry_details.annotations`. What an entry lacks is left out. */
+/** The object in `entry_details.annotations`. What an entry lacks is left out. */
 export interface Annotations {
   labels?: UsageLabel[];
   categories?: string[];
@@ -46,8 +46,8 @@ export async function selectStoredEntries<Type extends WordType = WordType>(
 ): Promise<StoredEntry<Type>[]> {
   const rows = await selectRows<DetailsRow>(
     database,
-    sql`SELECT ${createSummaryColumns(language)}, ipa, annotations,
-      ${selectGrammar(sql`entries.id`)} AS grammar
+    sql`SELECT ${createSummaryColumns(language)}, ipa, ${GRAMMAR_COLUMN} AS grammar,
+      ${ANNOTATIONS_COLUMN} AS annotations
       FROM entries CROSS JOIN entry_details ON entry_details.id = entries.id WHERE ${condition}`,
   );
   return rows.map((row) => ({
@@ -55,7 +55,7 @@ export async function selectStoredEntries<Type extends WordType = WordType>(
     rank: row.rank,
     summary: createSummary(row, language),
     ipa: row.ipa,
-    grammar: parseGrammar<Type>(row.grammar),
-    annotations: JSON.parse(row.annotations),
+    grammar: parseStoredObject<GrammarByWordType[Type]>(row.grammar),
+    annotations: parseStoredObject<Annotations>(row.annotations),
   }));
 }

@@ -3,6 +3,7 @@ import type { Gender } from '@wortfarbe/german-grammar';
 import { CEFR_LEVELS, WORD_TYPES, type Language, type LocalizedText } from '../classifications';
 import type { Database } from '../database';
 import { decodeFacet, hasFacet } from '../facets';
+import { bindLanguageId } from '../languageIds';
 import { SENSE_SEPARATOR } from '../schema';
 import { selectRows, sql, type SqlFragment } from '../sql';
 import type { EntrySummary, QuizEligibility } from './types';
@@ -25,7 +26,7 @@ export function createSummaryColumns(language: Language): SqlFragment {
   const senses =
     language === 'en'
       ? sql`NULL`
-      : sql`(SELECT text FROM translations WHERE language = ${language} AND rank = entries.rank)`;
+      : sql`(SELECT text FROM translations WHERE language_id = ${bindLanguageId(language)} AND rank = entries.rank)`;
   return sql`entries.id AS id, rank, facets, lemma, genders, english,
     hyphenated_lemma AS hyphenatedLemma, ${senses} AS senses`;
 }

@@ -1,8 +1,9 @@
 import type { Language, LocalizedText } from '../classifications';
 import type { Database } from '../database';
+import { bindLanguageId, getLanguageById, getLanguageId } from '../languageIds';
 import { selectRows, sql } from '../sql';
 
-/** The keys of the `texts` table and of the content files under texts/. */
+/** The keys of the `text_keys` table and of the content files under texts/. */
 export const textKeys = {
   category: (slug: string) => `category.${slug}`,
   ruleTitle: (slug: string) => `rule.${slug}.title`,
@@ -26,12 +27,17 @@ export async function loadTexts(
   if (keys.length === 0) {
     return new Map();
   }
-  const rows = await selectRows<LocalizedText & { key: string }>(
+  const languageId = bindLanguageId(language);
+  const rows = await selectRows<{ key: string; languageId: number; text: string }>(
     database,
-    sql`SELECT key, language, text FROM texts
-      WHERE key IN (${keys}) AND language IN ('en', ${language}) ORDER BY language = ${language}`,
+    sql`SELECT key, language_id AS languageId, text
+      FROM text_keys CROSS JOIN texts ON key_id = text_keys.id
+      WHERE key IN (${keys}) AND language_id IN (${getLanguageId('en')}, ${languageId})
+      ORDER BY language_id = ${languageId}`,
   );
-  return new Map(rows.map(({ key, ...text }) => [key, text]));
+  return new Map(
+    rows.map((row) => [row.key, { text: row.text, language: getLanguageById(row.languageId) }]),
+  );
 }
 
 /** For the texts whose presence the build guarantees. */

@@ -1,5 +1,6 @@
-import { LANGUAGES, type Language } from '../classifications';
+import { LANGUAGES } from '../classifications';
 import type { Database } from '../database';
+import { getLanguageById, getLanguageId } from '../languageIds';
 import { SENSE_SEPARATOR } from '../schema';
 import { selectRows, sql } from '../sql';
 import type { Entry } from './types';
@@ -9,15 +10,15 @@ export async function loadTranslations(
   database: Database,
   ranks: readonly number[],
 ): Promise<Map<number, Entry['translations']>> {
-  const rows = await selectRows<{ language: Language; rank: number; text: string }>(
+  const rows = await selectRows<{ languageId: number; rank: number; text: string }>(
     database,
-    sql`SELECT language, rank, text FROM translations
-      WHERE language IN (${LANGUAGES}) AND rank IN (${ranks})`,
+    sql`SELECT language_id AS languageId, rank, text FROM translations
+      WHERE language_id IN (${LANGUAGES.map(getLanguageId)}) AND rank IN (${ranks})`,
   );
   const translationsByRank = new Map<number, Entry['translations']>();
-  for (const { language, rank, text } of rows) {
+  for (const { languageId, rank, text } of rows) {
     const translations = translationsByRank.get(rank) ?? {};
-    translations[language] = text.split(SENSE_SEPARATOR);
+    translations[getLanguageById(languageId)] = text.split(SENSE_SEPARATOR);
     translationsByRank.set(rank, translations);
   }
   return translationsByRank;

@@ -1,6 +1,6 @@
 import { inflectEntry, type EntryGrammar } from '@wortfarbe/german-grammar';
 
-import { parseGrammar } from '../entries/storedGrammar';
+import { parseStoredObject } from '../entries/storedObjects';
 import type { EntrySummary } from '../entries/types';
 import { ALTERNATIVE_SPELLING_KEY } from '../schema';
 import { findMatchRange } from '../text/findMatchRange';
@@ -36,7 +36,7 @@ function describeForm(row: MatchRow, entry: EntrySummary, query: ParsedQuery): F
   const phraseCell =
     query.whole.key !== row.key && query.whole.key.includes(' ') && row.grammar !== null
       ? findPhraseCell(
-          { wordType, lemma, grammar: parseGrammar(row.grammar) } as EntryGrammar,
+          { wordType, lemma, grammar: parseStoredObject(row.grammar) } as EntryGrammar,
           query.whole.key,
         )
       : undefined;

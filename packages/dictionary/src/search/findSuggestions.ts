@@ -1,5 +1,6 @@
 import type { Language } from '../classifications';
 import type { Database } from '../database';
+import { bindLanguageId } from '../languageIds';
 import { joinSql, selectRows, sql, type SqlFragment } from '../sql';
 import { getEditDistance, getLetterMask } from '../text/editDistance';
 import { createFilterCondition } from './filterConditions';
@@ -68,7 +69,7 @@ function selectSimilarTerms(
   );
   return sql`SELECT * FROM (SELECT ${TERM_COLUMNS}
     FROM (${joinSql(prefixes, ' UNION ALL ')}) CROSS JOIN terms candidate
-    WHERE language = ${language} AND ${createPrefixCondition(sql`key`, sql`prefix`)}
+    WHERE language_id = ${bindLanguageId(language)} AND ${createPrefixCondition(sql`key`, sql`prefix`)}
       AND ${createSimilarityCondition(key, distance)} AND ${filter}
     ORDER BY NOT (${createSimilarityCondition(key, 1)}), rank LIMIT ${MAX_CANDIDATE_COUNT})`;
 }
@@ -78,10 +79,10 @@ function listInitialEditSelects(language: Language, key: string, filter: SqlFrag
   const [first = '', second = '', ...letters] = key;
   const remainder = letters.join('');
   return [
-    sql`SELECT ${TERM_COLUMNS} FROM terms candidate WHERE language = ${language}
+    sql`SELECT ${TERM_COLUMNS} FROM terms candidate WHERE language_id = ${bindLanguageId(language)}
       AND key IN (${second + remainder}, ${second + first + remainder}) AND ${filter}`,
     sql`SELECT ${TERM_COLUMNS} FROM term_initials CROSS JOIN terms candidate
-      WHERE term_initials.language = ${language} AND candidate.language = ${language}
+      WHERE term_initials.language_id = ${bindLanguageId(language)} AND candidate.language_id = ${bindLanguageId(language)}
         AND key IN (letter || ${second + remainder}, letter || ${key},
           ${first} || letter || ${remainder}, ${first} || letter || ${second + remainder})
         AND ${filter}`,

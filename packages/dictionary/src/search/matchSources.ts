@@ -1,4 +1,5 @@
 import type { Language } from '../classifications';
+import { bindLanguageId } from '../languageIds';
 import { bindInteger, sql, type SqlFragment } from '../sql';
 import { createFilterCondition } from './filterConditions';
 import type { ParsedQuery, Reading } from './parseQuery';
@@ -38,7 +39,7 @@ export function getParticipleKey({ key }: Reading): string | undefined {
 
 export function createExactSource(query: ParsedQuery): SqlFragment {
   return sql`FROM terms candidate
-    WHERE candidate.language = ${query.language} AND candidate.key IN (${listKeys(query)})`;
+    WHERE candidate.language_id = ${bindLanguageId(query.language)} AND candidate.key IN (${listKeys(query)})`;
 }
 
 /**
@@ -70,7 +71,7 @@ export function createFormSource(query: ParsedQuery): SqlFragment {
 
 export function createPrefixSource(language: Language, key: string): SqlFragment {
   return sql`FROM terms candidate
-    WHERE candidate.language = ${language} AND ${createFirstKeyCondition(key)}`;
+    WHERE candidate.language_id = ${bindLanguageId(language)} AND ${createFirstKeyCondition(key)}`;
 }
 
 /** For a translation, reads the rows of only those blocks that have the key and pass `filters`. */
@@ -84,9 +85,9 @@ export function createSubstringSource(
   // A folded key has none of GLOB's wildcards.
   const pattern = sql`'*' || ${core.key} || '*'`;
   return sql`FROM translation_blocks block
-    CROSS JOIN translations candidate ON candidate.language = block.language
+    CROSS JOIN translations candidate ON candidate.language_id = block.language_id
       AND candidate.rank BETWEEN block.first_rank AND block.last_rank
-    WHERE block.language = ${language} AND ${createFilterCondition(sql`block`, filters)}
+    WHERE block.language_id = ${bindLanguageId(language)} AND ${createFilterCondition(sql`block`, filters)}
       AND block.folded_text GLOB ${pattern} AND ${createFilterCondition(CANDIDATE, filters)}
       AND coalesce(candidate.folded_text, candidate.text) GLOB ${pattern}`;
 }

@@ -1,7 +1,9 @@
 import type { Language } from '../classifications';
 import type { Database } from '../database';
-import { selectGrammar } from '../entries/storedGrammar';
+import { GRAMMAR_COLUMN } from '../entries/storedObjects';
+import { bindLanguageId } from '../languageIds';
 import { joinSql, selectRows, sql, type SqlFragment } from '../sql';
+import { restoreSpelling } from '../text/spellingPrefix';
 import { createFilterCondition } from './filterConditions';
 import {
   CANDIDATE,
@@ -25,12 +27,12 @@ export interface MatchRow {
   /** The lemma of an exact German match, the inflected form, or all senses of a translation. */
   spelling: string | null;
   formKey: string | null;
-  /** The principal parts of an inflected form's entry, for parseGrammar. */
+  /** The principal parts of an inflected form's entry, for parseStoredObject. */
   grammar: string | null;
 }
 
 function selectTranslation(language: Language): SqlFragment {
-  return sql`(SELECT text FROM translations WHERE language = ${language} AND rank = hit.rank)`;
+  return sql`(SELECT text FROM translations WHERE language_id = ${bindLanguageId(language)} AND rank = hit.rank)`;
 }
 
 /** Adds the constant and looked-up columns to `hits`, after its limit has applied. */
@@ -46,8 +48,8 @@ function selectTier(query: ParsedQuery, tier: MatchRow['tier'], hits: SqlFragmen
 
 function selectForms(query: ParsedQuery, filter: SqlFragment): SqlFragment {
   return sql`SELECT 'de', 'form', forms.key, forms.rank, candidate.facets, 0,
-      coalesce(nullif(forms.spelling, ''), forms.key), form_keys.form_key,
-      ${selectGrammar(sql`candidate.id`)}
+      forms.spelling_prefix, form_keys.form_key,
+      (SELECT ${GRAMMAR_COLUMN} FROM entry_details WHERE entry_details.id = candidate.id)
     ${createFormSource(query)} AND ${filter}`;
 }
 
@@ -91,7 +93,13 @@ export async function selectMatches(
   filters: SearchFilters,
 ): Promise<MatchRow[]> {
   const selects = queries.flatMap((query) => listTierSelects(query, filters));
-  return selects.length === 0 ? [] : selectRows(database, joinSql(selects, ' UNION ALL '));
+  if (selects.length === 0) {
+    return [];
+  }
+  const rows = await selectRows<MatchRow>(database, joinSql(selects, ' UNION ALL '));
+  return rows.map((row) =>
+    row.tier === 'form' ? { ...row, spelling: restoreSpelling(row.key, row.spelling ?? '') } : row,
+  );
 }
 
 function listSources(query: ParsedQuery): SqlFragment[] {

@@ -4,7 +4,8 @@ import { foldLetters } from '../text/foldText';
 import { SpellingDistance, getSpellingDistance } from '../text/spellingDistance';
 
 /** `nounStem` is a noun without its final -e (Schul-); `other` is uninflected (Hoch-, Vor-). */
-export type CompoundRole = 'noun' | 'plural' | 'nounStem' | 'verbStem' | 'other';
+export const COMPOUND_ROLES = ['noun', 'plural', 'nounStem', 'verbStem', 'other'] as const;
+export type CompoundRole = (typeof COMPOUND_ROLES)[number];
 
 const MIN_WORD_LENGTH = 5;
 const MAX_WORD_LENGTH = 80;
@@ -64,18 +65,19 @@ export interface RankedSplit {
   headHomonymRanks: number[];
 }
 
-function selectParts(database: Database, letters: string): Promise<PartRow[]> {
-  return selectRows(
+async function selectParts(database: Database, letters: string): Promise<PartRow[]> {
+  const rows = await selectRows<Omit<PartRow, 'role'> & { roleIndex: number }>(
     database,
     sql`WITH RECURSIVE numbers (value) AS
         (SELECT 1 UNION ALL SELECT value + 1 FROM numbers WHERE value < ${letters.length})
-      SELECT key, rank, role, coalesce(spelling, key) AS spelling, frequency
+      SELECT key, rank, role_index AS roleIndex, coalesce(spelling, key) AS spelling, frequency
       FROM compound_parts WHERE key IN
         (SELECT substr(${letters}, start.value, size.value) FROM numbers start, numbers size
           WHERE size.value BETWEEN ${MIN_PART_LENGTH} AND ${MAX_PART_LENGTH}
             AND start.value + size.value <= ${letters.length + 1})
       ORDER BY rank`,
   );
+  return rows.map((row) => ({ ...row, role: COMPOUND_ROLES[row.roleIndex] as CompoundRole }));
 }
 
 function listLinkingElements(row: PartRow, followingLetters: string): string[] {
