@@ -14,10 +14,11 @@ export function CompoundCard({ compound }: { compound: CompoundSplit }): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const size = useHeadwordSize(compound.word, 4 * spacing.lg, fontSizes.heading);
+  const heads = compound.head ? [compound.head, ...compound.headHomonyms] : [];
   return (
     <Section title={t('search.compoundTitle')}>
       <RowGroup>
-        {[compound.head, ...compound.headHomonyms].map((head) => (
+        {heads.map((head) => (
           <View key={head.id} style={styles.header}>
             <HeadwordText headword={{ ...head, lemma: compound.word }} size={size} />
             <RichText

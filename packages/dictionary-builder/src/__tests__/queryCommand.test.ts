@@ -56,12 +56,12 @@ describe('a query response', () => {
 
 it('reports counts from the built file', async () => {
   expect(await createReport(database, 1234)).toMatchObject({
-    entryCounts: { noun: 43, verb: 13, adjective: 3, number: 0 },
+    entryCounts: { noun: 47, verb: 13, adjective: 3, number: 0 },
     singleWordVerbCount: 12,
     categoryCount: 4,
     ruleCount: 2,
     fullyTranslatedEntryCount: 0,
-    translatedEntryCounts: { en: 64, fr: 9, uz: 0 },
+    translatedEntryCounts: { en: 68, fr: 9, uz: 0 },
     fileSizeBytes: 1234,
   });
 });

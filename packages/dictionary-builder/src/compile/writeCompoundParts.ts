@@ -4,6 +4,7 @@ import {
   removeSpaces,
   type CompoundRole,
 } from '@wortfarbe/dictionary';
+import { inflectEntry } from '@wortfarbe/german-grammar';
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { RankedEntry, RankedNoun } from './rankEntries';
@@ -14,6 +15,8 @@ const MIN_ZIPF = 1.5;
 /** Short parts fit into many words by accident, so they must be common. */
 const MIN_ZIPF_BY_LENGTH: Record<number, number> = { 1: Infinity, 2: 4, 3: 3 };
 const MIN_STEM_LENGTH = 3;
+/** Only a common verb's participle forms compounds such as KI-gestützt. */
+const MIN_PARTICIPLE_ZIPF = 3;
 
 type Part = [role: CompoundRole, spelling: string];
 
@@ -30,20 +33,30 @@ function listNounParts({ lemma, grammar }: RankedNoun): Part[] {
   ];
 }
 
+function listVerbParts(verb: RankedEntry): Part[] {
+  // rechnen gives Rechen-, as in Rechenfehler.
+  const stem = verb.lemma.replace(/e?n$/, '').replace(/(ch|[dg])n$/, '$1en');
+  const participle = verb.zipf >= MIN_PARTICIPLE_ZIPF && inflectEntry(verb).participle2?.[0];
+  return [
+    ...(stem.length >= MIN_STEM_LENGTH ? [['verbStem', stem] satisfies Part] : []),
+    ...(participle ? [['adjective', participle] satisfies Part] : []),
+  ];
+}
+
 function listParts(entry: RankedEntry): Part[] {
   switch (entry.wordType) {
     case 'noun':
       return listNounParts(entry);
-    case 'verb': {
-      // rechnen gives Rechen-, as in Rechenfehler.
-      const stem = entry.lemma.replace(/e?n$/, '').replace(/(ch|[dg])n$/, '$1en');
-      return stem.length >= MIN_STEM_LENGTH ? [['verbStem', stem]] : [];
-    }
+    case 'verb':
+      return listVerbParts(entry);
     case 'adjective':
+      return [['adjective', entry.lemma]];
     case 'adverb':
     case 'preposition':
     case 'number':
       return [['other', entry.lemma]];
+    case 'particle':
+      return entry.grammar.kind === 'negation' ? [['other', entry.lemma]] : [];
     default:
       return [];
   }

@@ -77,7 +77,7 @@ export function createResponder(database: Database): (line: string) => Promise<s
     const suggestions = JSON.stringify([
       ...new Set(response.suggestions.map(({ lemma }) => lemma)),
     ]);
-    const compoundHead = JSON.stringify(response.compound?.head.lemma ?? null);
+    const compoundHead = JSON.stringify(response.compound?.head?.lemma ?? null);
     return `{"results":${results},"suggestions":${suggestions},"compoundHead":${compoundHead}}`;
   };
 }

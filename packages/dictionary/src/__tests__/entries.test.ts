@@ -105,7 +105,7 @@ describe('loadEntrySummaries', () => {
 
   it('takes more ids than a statement has parameters', async () => {
     const ids = Array.from({ length: 5000 }, (_, index) => index + 1);
-    expect(await loadEntrySummaries(database, ids, 'en')).toHaveLength(43);
+    expect(await loadEntrySummaries(database, ids, 'en')).toHaveLength(47);
   });
 
   it('follows German alphabetical order when given sorted ids', async () => {

@@ -46,6 +46,14 @@ describe('ranking', () => {
     expect(await findLemmas('würde')).toEqual(['Würde', 'werden']);
   });
 
+  it('puts the form of a basic word before a rare lemma that differs in letter case', async () => {
+    expect(await findLemmas('schrieb')).toEqual(['schreiben', 'Schrieb']);
+  });
+
+  it.each(['Schrieb', 'der schrieb'])('puts the rare lemma first for %s', async (query) => {
+    expect(await findLemmas(query)).toEqual(['Schrieb', 'schreiben']);
+  });
+
   it('puts the lemma first when neither it nor the form is spelled as typed', async () => {
     expect(await findLemmas('fruhstuck')).toEqual(['Frühstück', 'frühstücken']);
   });
@@ -149,6 +157,23 @@ describe('the reason for a match', () => {
       kind: 'lemma',
       range: { start: 5, end: 10 },
     });
+  });
+});
+
+describe('nouns for people', () => {
+  it.each(['Lehrer*innen', 'Lehrer:innen', 'Lehrer_innen', 'Lehrer/-innen', 'LehrerInnen'])(
+    'finds both genders for %s',
+    async (query) => {
+      expect(await findLemmas(query)).toEqual(['Lehrerin', 'Lehrer']);
+    },
+  );
+
+  it('finds the masculine noun for a feminine one that has no entry', async () => {
+    expect(await findLemmas('Kollegin')).toEqual(['Kollege']);
+  });
+
+  it('does not derive a feminine noun from a neuter one', async () => {
+    expect(await findLemmas('Wasserin')).toEqual([]);
   });
 });
 

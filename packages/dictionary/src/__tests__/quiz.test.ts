@@ -20,7 +20,7 @@ const randomFunctions = fc
 
 describe('countAskableNouns', () => {
   it.each<[NounSource, number]>([
-    [{ kind: 'all' }, 40],
+    [{ kind: 'all' }, 44],
     [{ kind: 'cefr', cefr: 'C1' }, 2],
     [{ kind: 'category', category: 'animals' }, 2],
     [{ kind: 'category', category: 'unknown' }, 0],
@@ -34,7 +34,7 @@ describe('sampling', () => {
     await fc.assert(
       fc.asyncProperty(fc.nat(60), randomFunctions, async (count, random) => {
         const ids = await sampleQuizNounIds(database, { kind: 'all' }, count, random);
-        expect(new Set(ids).size).toBe(Math.min(count, 40));
+        expect(new Set(ids).size).toBe(Math.min(count, 44));
         expect(await filterAskableNounIds(database, ids)).toEqual(ids);
       }),
       SEEDED,

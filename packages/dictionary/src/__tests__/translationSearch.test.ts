@@ -72,6 +72,44 @@ describe('a translation search', () => {
   });
 });
 
+describe('an inflected English word', () => {
+  it.each([
+    ['houses', 'Haus'],
+    ['buses', 'Bus'],
+    ['gooseberries', 'Stachelbeere'],
+    ['the dogs', 'Hund'],
+    ['fire extinguishers', 'Feuerlöscher'],
+    ['walked', 'gehen'],
+    ['writing', 'schreiben'],
+    ['shopping', 'einkaufen'],
+    ['nicer', 'schön'],
+    ['loveliest', 'schön'],
+    ['went', 'gehen'],
+    ['had breakfast', 'frühstücken'],
+    ['better', 'gut'],
+  ])('%s finds %s first', async (query, expectedLemma) => {
+    expect((await search(query, 'en')).results[0]?.lemma).toBe(expectedLemma);
+  });
+
+  it('shows the translation in its dictionary form', async () => {
+    expect((await search('bought', 'en')).results[0]?.match).toEqual({
+      kind: 'translation',
+      text: 'to buy',
+      language: 'en',
+      range: { start: 3, end: 6 },
+    });
+  });
+
+  it('finds only the word types that take its ending', async () => {
+    expect(listLemmas((await search('trained', 'en')).results)).toEqual(['trainieren']);
+  });
+
+  it('reports a match that the filters hide', async () => {
+    const { hasHiddenMatches } = await search('went', 'en', { filters: { wordType: 'noun' } });
+    expect(hasHiddenMatches).toBe(true);
+  });
+});
+
 describe('other languages', () => {
   it('offers German when the chosen language finds nothing', async () => {
     expect((await search('Hund', 'fr')).otherLanguageSections).toMatchObject([

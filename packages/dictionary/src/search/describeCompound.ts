@@ -12,16 +12,16 @@ function formatCompound(modifiers: string, head: EntrySummary): string {
 
 export function describeCompound(
   word: string,
-  { parts, headHomonymRanks }: RankedSplit,
+  { parts, endsInNoun, headHomonymRanks }: RankedSplit,
   getEntry: (rank: number) => EntrySummary,
 ): CompoundSplit | null {
   const lastPart = parts.at(-1);
   if (!lastPart) {
     return null;
   }
-  const head = getEntry(lastPart.rank);
+  const head = endsInNoun ? getEntry(lastPart.rank) : null;
   return {
-    word: formatCompound(word.slice(0, lastPart.offset), head),
+    word: head ? formatCompound(word.slice(0, lastPart.offset), head) : word,
     parts: parts.map(({ rank, text, linkingElement }) => ({
       text,
       linkingElement,

@@ -1,6 +1,8 @@
 import type { Language } from '../classifications';
+import { encodeFacets } from '../facets';
 import { bindLanguageId } from '../languageIds';
 import { bindInteger, sql, type SqlFragment } from '../sql';
+import type { BaseForms } from './baseForms';
 import { createFilterCondition } from './filterConditions';
 import type { ParsedQuery, Reading } from './parseQuery';
 import type { SearchFilters } from './types';
@@ -11,7 +13,7 @@ import type { SearchFilters } from './types';
 const MAX_CODE_POINT = '\u{10ffff}';
 const UMLAUT_DIGRAPH = /[aou]e/;
 const MAX_DIGRAPH_COUNT = 3;
-const DECLINED_PARTICIPLE = /^(.{2,}(?:t|en|an|nd))e[mnrs]?$/;
+const DECLINED_PARTICIPLE = /^.{2,}(?:t|en|an|nd)(e[mnrs]?)$/;
 
 export const CANDIDATE = sql`candidate`;
 
@@ -33,13 +35,24 @@ function listKeys({ readings, wordReadings }: ParsedQuery): string[] {
 }
 
 /** Declined participles are not indexed; `gekauften` is looked up as `gekauft`. */
-export function getParticipleKey({ key }: Reading): string | undefined {
-  return DECLINED_PARTICIPLE.exec(key)?.[1];
+export function getParticipleReading({ text, key }: Reading): Reading | null {
+  const ending = DECLINED_PARTICIPLE.exec(key)?.[1];
+  return ending ? { text: text.slice(0, -ending.length), key: key.slice(0, -ending.length) } : null;
 }
 
 export function createExactSource(query: ParsedQuery): SqlFragment {
   return sql`FROM terms candidate
     WHERE candidate.language_id = ${bindLanguageId(query.language)} AND candidate.key IN (${listKeys(query)})`;
+}
+
+export function createBaseFormSource(
+  query: ParsedQuery,
+  { keys, facets, isGuess }: BaseForms,
+): SqlFragment {
+  return sql`FROM terms candidate
+    WHERE candidate.language_id = ${bindLanguageId(query.language)} AND candidate.key IN (${keys})
+      AND candidate.facets & ${bindInteger(encodeFacets(facets))}
+      AND ${isGuess ? sql`NOT EXISTS (SELECT 1 ${createExactSource(query)})` : sql`1`}`;
 }
 
 /**
@@ -60,7 +73,7 @@ function listDigraphVariants(key: string, maxDigraphCount = MAX_DIGRAPH_COUNT): 
 
 export function createFormSource(query: ParsedQuery): SqlFragment {
   const keys = listKeys(query).flatMap((key) => listDigraphVariants(key));
-  const participleKey = getParticipleKey(query.core);
+  const participleKey = getParticipleReading(query.core)?.key;
   const participleKeys = participleKey ? listDigraphVariants(participleKey) : [];
   return sql`FROM forms
     CROSS JOIN form_keys ON form_keys.id = forms.form_key_id

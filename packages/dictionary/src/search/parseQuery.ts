@@ -3,6 +3,7 @@ import type { Facet } from '../facets';
 import { expandUmlauts, foldText, normalizeText, removeSpaces } from '../text/foldText';
 import { removeClarifier } from '../text/indexKeys';
 import { stripLeadingWords } from '../text/leadingWords';
+import { findBaseForms, type BaseForms } from './baseForms';
 import {
   GENDER_BY_ARTICLE,
   isAuxiliary,
@@ -17,6 +18,8 @@ const OUTER_PUNCTUATION = /^[^\p{L}\p{N}%_]+|[^\p{L}\p{M}\p{N}%_]+$/gu;
 const CONTRACTED_ES = /'s\b/g;
 /** The number in `45-jährig`. */
 const LEADING_NUMBER = /^\d+-?(?=\p{L}{4})/u;
+/** The marker in `Lehrer*innen`, `Lehrer:in`, `Lehrer_innen` and `Lehrer/-in`. */
+const GENDER_MARKER = /[*:_/]-?(?=in(?:nen)?\b)/gi;
 const NON_FINITE_ENDING = /(?:t|en|an|ln|rn)$/;
 const MIN_JOINED_WORD_LENGTH = 3;
 const MAX_WORD_READING_COUNT = 6;
@@ -38,6 +41,7 @@ export interface ParsedQuery {
   readings: Reading[];
   /** The single words of a German phrase, whose matches come last. */
   wordReadings: Reading[];
+  baseForms: BaseForms | null;
   prefixKeys: string[];
   matchesSubstrings: boolean;
   /** What the function words say about the entry: `die See` is a feminine noun. */
@@ -93,6 +97,7 @@ function interpretGerman(whole: Reading): Interpretation {
   const words = whole.text
     .replace(CONTRACTED_ES, ' es')
     .replace(LEADING_NUMBER, '')
+    .replace(GENDER_MARKER, '')
     .split(' ')
     .map((word) => createGermanReading(word.replace(OUTER_PUNCTUATION, '')))
     .filter((word) => word.key !== '');
@@ -148,6 +153,7 @@ export function parseQuery(query: string, language: Language): ParsedQuery | nul
     language,
     whole,
     core,
+    baseForms: findBaseForms(core.key, language),
     matchesSubstrings: true,
     clarifier: /\(.+\)/.exec(query)?.[0] ?? '',
     readings: listDistinctReadings([whole, ...readings, joinWords(core), ...joinedWhole]),

@@ -1,4 +1,3 @@
-import type { CefrLevel } from '../classifications';
 import { hasFacet } from '../facets';
 import { SENSE_SEPARATOR } from '../schema';
 import { normalizeText } from '../text/foldText';
@@ -9,7 +8,7 @@ import {
   removeReflexivePronoun,
 } from '../text/indexKeys';
 import { SpellingDistance, getSpellingDistance } from '../text/spellingDistance';
-import { getParticipleKey } from './matchSources';
+import { getParticipleReading } from './matchSources';
 import { compareBy, removeRepeatedRanks } from './ordering';
 import type { ParsedQuery, Reading } from './parseQuery';
 import type { MatchRow } from './selectMatches';
@@ -18,6 +17,8 @@ const SensePriority = { commonMain: 0, everyday: 1, rareMain: 2, minor: 3 } as c
 
 const getRank = (row: MatchRow) => row.rank;
 const isMinorSense = (row: MatchRow) => row.sense > 0;
+const isBasicWord = ({ facets }: MatchRow) => hasFacet(facets, 'A1') || hasFacet(facets, 'A2');
+const isRareWord = ({ facets }: MatchRow) => hasFacet(facets, 'C1') || hasFacet(facets, 'C2');
 
 function listSenses(row: MatchRow): string[] {
   return (row.spelling ?? '').split(SENSE_SEPARATOR);
@@ -64,26 +65,44 @@ function rankGermanReading(rows: MatchRow[], query: ParsedQuery, reading: Readin
   const precedesLemma = (form: MatchRow, lemma: MatchRow) =>
     compareIgnoringCase(form, lemma) < 0 &&
     (getDistance(lemma) !== SpellingDistance.transliterated || form.rank < lemma.rank);
+  // `muss` is müssen rather than das Muss, unless a function word says otherwise.
+  const precedesRareLemma = (form: MatchRow, lemma: MatchRow) =>
+    isBasicWord(form) &&
+    form.spelling === reading.text &&
+    isRareWord(lemma) &&
+    getDistance(lemma) === SpellingDistance.letterCase &&
+    getMissingFacetCount(form) <= getMissingFacetCount(lemma);
   const lemmas = filterRows(rows, 'exact', reading.key).sort(compareRows);
   const [bestLemma] = lemmas;
   const leadingForms = filterForms(rows, reading.key)
-    .filter((form) => !bestLemma || precedesLemma(form, bestLemma))
+    .filter(
+      (form) => !bestLemma || precedesLemma(form, bestLemma) || precedesRareLemma(form, bestLemma),
+    )
     .sort(compareRows);
   return [...leadingForms, ...lemmas];
 }
 
+function rankParticiples(rows: MatchRow[], declinedReading: Reading): MatchRow[] {
+  const reading = getParticipleReading(declinedReading);
+  return reading
+    ? filterForms(rows, reading.key).sort(
+        compareBy((row) => getGermanSpellingDistance(row, reading), getRank),
+      )
+    : [];
+}
+
 function rankGermanMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[] {
   const { readings, wordReadings, prefixKeys, core } = query;
-  const participleKey = getParticipleKey(core);
   const getDistance = (row: MatchRow) => getGermanSpellingDistance(row, core);
   const listForms = (key: string) => filterForms(rows, key).sort(compareBy(getRank, getDistance));
   return [
     ...readings.flatMap((reading) => rankGermanReading(rows, query, reading)),
-    ...(participleKey ? listForms(participleKey) : []),
+    ...rankParticiples(rows, core),
     ...prefixKeys.flatMap((key) =>
       [...filterRows(rows, 'prefix', key), ...listForms(key)].sort(compareBy(getRank)),
     ),
     ...readings.flatMap(({ key }) => listForms(key)),
+    ...filterRows(rows, 'baseForm').sort(compareBy(getRank)),
     ...filterRows(rows, 'substring').sort(compareBy(getRank)),
     ...wordReadings.flatMap((reading) => rankGermanReading(rows, query, reading)),
   ];
@@ -105,11 +124,10 @@ function identifySubstringSense(row: MatchRow): MatchRow {
 
 /** Every translation of an A1 or A2 word is an everyday sense: `bike` is Fahrrad before Radl. */
 function getSensePriority(row: MatchRow): number {
-  const hasLevel = (...levels: CefrLevel[]) => levels.some((level) => hasFacet(row.facets, level));
   if (isMinorSense(row)) {
-    return hasLevel('A1', 'A2') ? SensePriority.everyday : SensePriority.minor;
+    return isBasicWord(row) ? SensePriority.everyday : SensePriority.minor;
   }
-  return hasLevel('C1', 'C2') ? SensePriority.rareMain : SensePriority.commonMain;
+  return isRareWord(row) ? SensePriority.rareMain : SensePriority.commonMain;
 }
 
 function rankTranslationMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[] {
@@ -126,6 +144,9 @@ function rankTranslationMatches(rows: MatchRow[], query: ParsedQuery): MatchRow[
     );
   return [
     ...query.readings.flatMap(rankReading),
+    ...filterRows(rows, 'baseForm').sort(
+      compareBy((row) => countMissingFacets(row, query), getSensePriority, getRank),
+    ),
     ...query.prefixKeys.flatMap((key) => filterRows(rows, 'prefix', key).sort(compareRows)),
     ...filterRows(rows, 'substring').map(identifySubstringSense).sort(compareRows),
   ];

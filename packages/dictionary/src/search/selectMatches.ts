@@ -7,6 +7,7 @@ import { restoreSpelling } from '../text/spellingPrefix';
 import { createFilterCondition } from './filterConditions';
 import {
   CANDIDATE,
+  createBaseFormSource,
   createExactSource,
   createFormSource,
   createPrefixSource,
@@ -17,7 +18,7 @@ import { MAX_RESULT_COUNT, type SearchFilters } from './types';
 
 export interface MatchRow {
   language: Language;
-  tier: 'exact' | 'form' | 'prefix' | 'substring';
+  tier: 'exact' | 'form' | 'baseForm' | 'prefix' | 'substring';
   /** The key of the query that matched. */
   key: string;
   rank: number;
@@ -64,6 +65,10 @@ function selectSubstrings(query: ParsedQuery, filters: SearchFilters): SqlFragme
       AND ${filter} LIMIT 1 OFFSET ${MAX_RESULT_COUNT - 1})`;
 }
 
+function listBaseFormSources(query: ParsedQuery): SqlFragment[] {
+  return query.baseForms ? [createBaseFormSource(query, query.baseForms)] : [];
+}
+
 function listTierSelects(query: ParsedQuery, filters: SearchFilters): SqlFragment[] {
   const filter = createFilterCondition(CANDIDATE, filters);
   const order = query.language === 'de' ? sql`rank` : sql`sense > 0, rank`;
@@ -73,6 +78,9 @@ function listTierSelects(query: ParsedQuery, filters: SearchFilters): SqlFragmen
   return [
     selectTier(query, 'exact', selectTerms(sql`key`, createExactSource(query))),
     ...(query.language === 'de' ? [selectForms(query, filter)] : []),
+    ...listBaseFormSources(query).map((source) =>
+      selectTier(query, 'baseForm', selectTerms(sql`key`, source)),
+    ),
     ...query.prefixKeys.map((key) =>
       selectTier(
         query,
@@ -105,6 +113,7 @@ export async function selectMatches(
 function listSources(query: ParsedQuery): SqlFragment[] {
   return [
     createExactSource(query),
+    ...listBaseFormSources(query),
     ...query.prefixKeys.map((key) => createPrefixSource(query.language, key)),
     ...(query.language === 'de' ? [createFormSource(query)] : []),
     ...(query.matchesSubstrings ? [createSubstringSource(query, {})] : []),

@@ -3,22 +3,49 @@ import { selectRows, sql } from '../sql';
 import { foldLetters } from '../text/foldText';
 import { SpellingDistance, getSpellingDistance } from '../text/spellingDistance';
 
-/** `nounStem` is a noun without its final -e (Schul-); `other` is uninflected (Hoch-, Vor-). */
-export const COMPOUND_ROLES = ['noun', 'plural', 'nounStem', 'verbStem', 'other'] as const;
+/** `nounStem` is a noun without its final -e (Schul-); `other` is uninflected (Vor-, Drei-). */
+export const COMPOUND_ROLES = [
+  'noun',
+  'plural',
+  'nounStem',
+  'verbStem',
+  'adjective',
+  'other',
+] as const;
 export type CompoundRole = (typeof COMPOUND_ROLES)[number];
 
 const MIN_WORD_LENGTH = 5;
 const MAX_WORD_LENGTH = 80;
 const MIN_PART_LENGTH = 2;
 const MAX_PART_LENGTH = 24;
+const CAPITALIZED = /^\p{Lu}/u;
 
 // A split's cost is the sum of its parts' negative log probabilities, in hundredths of a Zipf unit.
 const MAX_FREQUENCY = 900;
 const LINKING_ELEMENT_COST = 40;
 const UNUSUAL_LINKING_COST = 120;
 const MISSING_UMLAUT_COST = 150;
-const MODIFIER_COSTS = { noun: 0, plural: 60, nounStem: 70, verbStem: 70, other: 100 };
-const HEAD_COSTS: Partial<Record<CompoundRole, number>> = { noun: 0, plural: 120 };
+const MODIFIER_COSTS = {
+  noun: 0,
+  plural: 60,
+  nounStem: 70,
+  verbStem: 70,
+  adjective: 100,
+  other: 100,
+};
+const INFLECTED_NOUN_COST = 120;
+/** For a last part that is no noun. A capital letter makes it less likely, but Linksabbiegen has one. */
+const OTHER_HEAD_COSTS = { lowerCase: 100, capitalized: 250 };
+/** For the unknown text before a hyphen, as in DFB-Pokal. Any single known part costs less. */
+const UNKNOWN_SEGMENT_COST = 900;
+
+/** The inflectional endings that may follow the last part. */
+const HEAD_ENDINGS: Partial<Record<CompoundRole, RegExp>> = {
+  noun: /^(?:e?s|n)?$/,
+  plural: /^n?$/,
+  adjective: /^(?:er|e?st(?=e))?(?:e[mnrs]?)?$/,
+  verbStem: /^e?n(?:d(?:e[mnrs]?)?)?$/,
+};
 
 /** The linking elements of a role, each with the ending that the part must have. */
 const LINKING_ELEMENTS: Partial<Record<CompoundRole, [string, RegExp][]>> = {
@@ -36,6 +63,8 @@ const LINKING_ELEMENTS: Partial<Record<CompoundRole, [string, RegExp][]>> = {
 /** Suffixes that are spelled like the nouns Schaft, Ion, Ei, Bar, Los and Haft. */
 const DERIVATIONAL_ENDING = /(?:schaft|[st]ion|e[lr]ei)(?:en)?$|^\p{Ll}.*(?:bar|los|haft)$/u;
 const SUFFIX_HOMOGRAPH = /^(?:schaft|ion|ionen|ei|bar|los|haft)$/;
+/** As suffixes these have lost their meanings: regenartig is not well-behaved. */
+const ADJECTIVE_SUFFIX = /^(?:artig|bar|los|m(?:a|ae)ssig)$/;
 
 interface PartRow {
   key: string;
@@ -46,8 +75,7 @@ interface PartRow {
   frequency: number;
 }
 
-export interface SplitPart {
-  rank: number;
+export interface SplitPart extends PartRow {
   /** The offset of `text` in the word. */
   offset: number;
   text: string;
@@ -61,6 +89,7 @@ interface Split {
 
 export interface RankedSplit {
   parts: SplitPart[];
+  endsInNoun: boolean;
   /** Other nouns that are spelled like the last part. */
   headHomonymRanks: number[];
 }
@@ -96,38 +125,67 @@ function getLinkingCost(row: PartRow, linkingElement: string, rows: PartRow[]): 
   return (linkingElement ? LINKING_ELEMENT_COST : 0) + (isUnusual ? UNUSUAL_LINKING_COST : 0);
 }
 
-function getRoleCost(row: PartRow, isHead: boolean, word: string): number {
-  if (!isHead) {
-    return MODIFIER_COSTS[row.role];
+function isNoun({ role }: PartRow): boolean {
+  return role === 'noun' || role === 'plural';
+}
+
+function isAdjectiveSuffix(row: PartRow): boolean {
+  return !isNoun(row) && ADJECTIVE_SUFFIX.test(row.key);
+}
+
+function getHeadCost(row: PartRow, ending: string, word: string): number {
+  if (!HEAD_ENDINGS[isAdjectiveSuffix(row) ? 'adjective' : row.role]?.test(ending)) {
+    return Infinity;
   }
-  const isSuffix = SUFFIX_HOMOGRAPH.test(row.key) && DERIVATIONAL_ENDING.test(word);
-  return isSuffix ? Infinity : (HEAD_COSTS[row.role] ?? Infinity);
+  if (!isNoun(row)) {
+    return CAPITALIZED.test(word) ? OTHER_HEAD_COSTS.capitalized : OTHER_HEAD_COSTS.lowerCase;
+  }
+  if (SUFFIX_HOMOGRAPH.test(row.key) && DERIVATIONAL_ENDING.test(word)) {
+    return Infinity;
+  }
+  return row.role === 'noun' && ending === '' ? 0 : INFLECTED_NOUN_COST;
+}
+
+function getPartCost(row: PartRow, text: string): number {
+  const isMisspelled = getSpellingDistance(text, row.spelling) === SpellingDistance.folded;
+  return MAX_FREQUENCY - row.frequency + (isMisspelled ? MISSING_UMLAUT_COST : 0);
 }
 
 /** Finds the cheapest sequence of parts that covers `word`, by dynamic programming. */
 function findCheapestSplit(word: string, rows: PartRow[]): Split | undefined {
   const { letters, ranges } = foldLetters(word);
+  const segmentStarts = ranges.flatMap(({ start }, index) =>
+    index === 0 || word[start - 1] === '-' ? [index] : [],
+  );
   const splitsByEnd = new Map<number, Split>([[0, { cost: 0, parts: [] }]]);
   ranges.forEach(({ start: offset }, start) => {
     const precedingSplit = splitsByEnd.get(start);
     if (!precedingSplit) {
       return;
     }
-    for (const row of rows.filter(({ key }) => key !== letters && letters.startsWith(key, start))) {
+    const extendSplit = (end: number, addedCost: number, ...addedParts: SplitPart[]) => {
+      const cost = precedingSplit.cost + addedCost;
+      if (cost < (splitsByEnd.get(end)?.cost ?? Infinity)) {
+        splitsByEnd.set(end, { cost, parts: [...precedingSplit.parts, ...addedParts] });
+      }
+    };
+    const nextSegmentStart = segmentStarts.find((index) => index > start);
+    if (segmentStarts.includes(start) && nextSegmentStart !== undefined) {
+      extendSplit(nextSegmentStart, UNKNOWN_SEGMENT_COST);
+    }
+    for (const row of rows.filter(({ key }) => letters.startsWith(key, start))) {
       const end = start + row.key.length;
-      const isHead = end === letters.length;
       const text = word.slice(offset, ranges[end - 1]?.end);
-      const isMisspelled = getSpellingDistance(text, row.spelling) === SpellingDistance.folded;
-      const partCost =
-        MAX_FREQUENCY -
-        row.frequency +
-        getRoleCost(row, isHead, word) +
-        (isMisspelled ? MISSING_UMLAUT_COST : 0);
-      for (const linkingElement of listLinkingElements(row, letters.slice(end, -1))) {
-        const cost = precedingSplit.cost + partCost + getLinkingCost(row, linkingElement, rows);
-        if (cost < (splitsByEnd.get(end + linkingElement.length)?.cost ?? Infinity)) {
-          const parts = [...precedingSplit.parts, { rank: row.rank, offset, text, linkingElement }];
-          splitsByEnd.set(end + linkingElement.length, { cost, parts });
+      const part = { ...row, offset, text, linkingElement: '' };
+      const partCost = getPartCost(row, text);
+      if (start > 0) {
+        extendSplit(letters.length, partCost + getHeadCost(row, letters.slice(end), word), part);
+      }
+      if (end < letters.length) {
+        for (const linkingElement of listLinkingElements(row, letters.slice(end, -1))) {
+          const cost =
+            partCost + MODIFIER_COSTS[row.role] + getLinkingCost(row, linkingElement, rows);
+          extendSplit(end + linkingElement.length, cost, { ...part, linkingElement });
         }
       }
     }
@@ -135,19 +193,29 @@ function findCheapestSplit(word: string, rows: PartRow[]): Split | undefined {
   return splitsByEnd.get(letters.length);
 }
 
-/** Splits all of `word` into known parts that end in a noun, or resolves to null. */
+/** Splits `word` into known parts, or resolves to null. */
 export async function splitCompound(database: Database, word: string): Promise<RankedSplit | null> {
   const { letters } = foldLetters(word);
   if (letters.length < MIN_WORD_LENGTH || letters.length > MAX_WORD_LENGTH || word.includes(' ')) {
     return null;
   }
   const rows = await selectParts(database, letters);
-  const split = findCheapestSplit(word, rows);
-  if (!split) {
+  const parts = findCheapestSplit(word, rows)?.parts ?? [];
+  const head = parts.at(-1);
+  if (!head) {
     return null;
   }
-  const nouns = rows.filter((row) => row.role === 'noun' && letters.endsWith(row.key));
-  const head = nouns.find((row) => row.rank === split.parts.at(-1)?.rank);
-  const homonyms = nouns.filter((row) => row.spelling === head?.spelling && row !== head);
-  return { parts: split.parts, headHomonymRanks: homonyms.map((row) => row.rank) };
+  if (!isNoun(head)) {
+    const endsInSuffix = parts.length > 1 && isAdjectiveSuffix(head);
+    return {
+      parts: endsInSuffix ? parts.slice(0, -1) : parts,
+      endsInNoun: false,
+      headHomonymRanks: [],
+    };
+  }
+  const homonyms = rows.filter(
+    ({ role, key, spelling, rank }) =>
+      role === head.role && key === head.key && spelling === head.spelling && rank !== head.rank,
+  );
+  return { parts, endsInNoun: true, headHomonymRanks: homonyms.map(({ rank }) => rank) };
 }

@@ -54,12 +54,12 @@ export interface CompoundPart {
 }
 
 export interface CompoundSplit {
-  /** The query, capitalised as a noun and ending in the lemma of `head`. */
+  /** The query. With a `head`, it is capitalised and ends in that lemma. */
   word: string;
   /** In reading order, `head` included. */
   parts: CompoundPart[];
-  /** The last noun, whose genders the compound inherits. */
-  head: EntrySummary;
+  /** The last noun, whose genders the compound inherits; null after an adjective or a verb. */
+  head: EntrySummary | null;
   /** Other nouns that are spelled like `head`, whose article may apply instead. */
   headHomonyms: EntrySummary[];
 }

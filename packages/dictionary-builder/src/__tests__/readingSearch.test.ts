@@ -1,0 +1,56 @@
+import { searchEntries, type Language } from '@wortfarbe/dictionary';
+
+import { openBuiltDictionary } from '..';
+
+const database = openBuiltDictionary();
+afterAll(() => database.close());
+
+function search(query: string, language: Language = 'de') {
+  return searchEntries(database, { query, language, translationLanguage: 'en' });
+}
+
+async function findLemmas(query: string, language?: Language): Promise<string[]> {
+  return (await search(query, language)).results.map(({ lemma }) => lemma);
+}
+
+it.each([
+  ['muss', 'müssen'],
+  ['hast', 'haben'],
+  ['Stunden', 'Stunde'],
+  ['Muss', 'Muss'],
+  ['reise', 'Reise'],
+  ['macht', 'Macht'],
+  ['gerösteten', 'rösten'],
+  ['Berlins', 'Berlin'],
+  ['km/h', 'Stundenkilometer'],
+])('finds for %s the entry %s first', async (query, expectedLemma) => {
+  expect((await findLemmas(query))[0]).toBe(expectedLemma);
+});
+
+it.each([
+  ['Regierungskreisen', ['Regierung', 'Kreis']],
+  ['daumengroßes', ['Daumen', 'groß']],
+  ['gartenfest', ['Garten', 'Fest']],
+  ['Nichtbezahlen', ['nicht', 'bezahlen']],
+])('splits %s into %j', async (query, expectedLemmas) => {
+  expect((await search(query)).compound?.parts.map(({ entry }) => entry.lemma)).toEqual(
+    expectedLemmas,
+  );
+});
+
+it.each([
+  ['katzenartige', 'Katze'],
+  ['zuckerlos', 'Zucker'],
+])('does not list the suffix of %s as a word', async (query, expectedLemma) => {
+  expect((await search(query)).compound?.parts).toMatchObject([
+    { entry: { lemma: expectedLemma } },
+  ]);
+});
+
+it('removes no English ending from a word that has an exact match', async () => {
+  expect(await findLemmas('building', 'en')).not.toContain('bauen');
+});
+
+it('lists the base of an irregular English form after the exact matches', async () => {
+  expect((await findLemmas('saw', 'en')).slice(0, 3)).toEqual(['Säge', 'sägen', 'sehen']);
+});
