@@ -21,6 +21,7 @@ it.each([
   ['reise', 'Reise'],
   ['macht', 'Macht'],
   ['gerösteten', 'rösten'],
+  ['erhaltenen', 'erhalten'],
   ['Berlins', 'Berlin'],
   ['km/h', 'Stundenkilometer'],
 ])('finds for %s the entry %s first', async (query, expectedLemma) => {
@@ -30,6 +31,7 @@ it.each([
 it.each([
   ['Regierungskreisen', ['Regierung', 'Kreis']],
   ['daumengroßes', ['Daumen', 'groß']],
+  ['meterhohen', ['Meter', 'hoch']],
   ['gartenfest', ['Garten', 'Fest']],
   ['Nichtbezahlen', ['nicht', 'bezahlen']],
 ])('splits %s into %j', async (query, expectedLemmas) => {

@@ -50,7 +50,8 @@ function listParts(entry: RankedEntry): Part[] {
     case 'verb':
       return listVerbParts(entry);
     case 'adjective':
-      return [['adjective', entry.lemma]];
+      // The stem differs in hoch, hoh-e and dunkel, dunkl-e.
+      return [...new Set([entry.lemma, entry.grammar.stem])].map((text) => ['adjective', text]);
     case 'adverb':
     case 'preposition':
     case 'number':

@@ -4,7 +4,7 @@ import {
   getSpellingPrefix,
   removeReflexivePronoun,
 } from '@wortfarbe/dictionary';
-import { listSearchForms, type SearchForm } from '@wortfarbe/german-grammar';
+import { inflectEntry, listSearchForms, type SearchForm } from '@wortfarbe/german-grammar';
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { Content } from '../content/readContent';
@@ -21,6 +21,15 @@ function listIndexedForms(entry: RankedEntry, spellings: string[] = []): SearchF
     .filter(({ form }) => !seenForms.has(form) && seenForms.add(form));
 }
 
+/** Search finds `reservierter` by its participle, even if that is spelled like another form. */
+function addParticiples(entry: RankedEntry, forms: SearchForm[]): SearchForm[] {
+  if (entry.wordType !== 'verb' || forms.some(({ formKey }) => formKey === 'participle2')) {
+    return forms;
+  }
+  const participles = inflectEntry(entry).participle2 ?? [];
+  return [...forms, ...participles.map((form) => ({ form, formKey: 'participle2' }))];
+}
+
 export function writeForms(
   connection: Connection,
   content: Content,
@@ -30,7 +39,8 @@ export function writeForms(
   const getFormKeyId = createLookupTable(connection, 'form_keys');
   writeInBatches(connection, 'forms', (writeForm) => {
     for (const entry of entries) {
-      for (const { form, formKey } of listIndexedForms(entry, spellingsById.get(entry.id))) {
+      const forms = addParticiples(entry, listIndexedForms(entry, spellingsById.get(entry.id)));
+      for (const { form, formKey } of forms) {
         const key = foldText(form);
         writeForm(key, entry.rank, getFormKeyId(formKey), getSpellingPrefix(key, form));
       }

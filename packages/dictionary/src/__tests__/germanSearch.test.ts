@@ -134,6 +134,8 @@ describe('the reason for a match', () => {
     ['anzurufen', 'anrufen', 'anzurufen', 'zuInfinitive'],
     ['kaufe ein', 'einkaufen', 'kaufe ein', 'present.ich'],
     ['gekauften', 'kaufen', 'gekauft', 'participle2'],
+    ['trainierter', 'trainieren', 'trainiert', 'participle2'],
+    ['trainiert', 'trainieren', 'trainiert', 'present.er'],
     ['am besten', 'gut', 'am besten', 'superlative'],
     ['ihm', 'er', 'ihm', 'dative'],
     ['im', 'in', 'im', 'contraction.dem'],
