@@ -19,10 +19,11 @@ export function CompoundCard({ compound }: { compound: CompoundSplit }): ReactEl
     CARD_INSETS,
     fontSizes.heading,
   );
+  const heads = compound.head ? [compound.head, ...compound.headHomonyms] : [];
   return (
     <Section title={t('search.compoundTitle')}>
       <RowGroup>
-        {[compound.head, ...compound.headHomonyms].map((head) => (
+        {heads.map((head) => (
           <View key={head.id} style={styles.header}>
             <HeadwordText headword={{ ...head, lemma: compound.word }} size={size} hasFixedSize />
             <RichText

@@ -1,4 +1,10 @@
-import { listGermanKeys, removeSpaces, type CompoundRole } from '@wortfarbe/dictionary';
+import {
+  COMPOUND_ROLES,
+  listGermanKeys,
+  removeSpaces,
+  type CompoundRole,
+} from '@wortfarbe/dictionary';
+import { inflectEntry } from '@wortfarbe/german-grammar';
 import type { Database as Connection } from 'better-sqlite3';
 
 import type { RankedEntry, RankedNoun } from './rankEntries';
@@ -9,6 +15,8 @@ const MIN_ZIPF = 1.5;
 /** Short parts fit into many words by accident, so they must be common. */
 const MIN_ZIPF_BY_LENGTH: Record<number, number> = { 1: Infinity, 2: 4, 3: 3 };
 const MIN_STEM_LENGTH = 3;
+/** Only a common verb's participle forms compounds such as KI-gestützt. */
+const MIN_PARTICIPLE_ZIPF = 3;
 
 type Part = [role: CompoundRole, spelling: string];
 
@@ -25,20 +33,31 @@ function listNounParts({ lemma, grammar }: RankedNoun): Part[] {
   ];
 }
 
+function listVerbParts(verb: RankedEntry): Part[] {
+  // rechnen gives Rechen-, as in Rechenfehler.
+  const stem = verb.lemma.replace(/e?n$/, '').replace(/(ch|[dg])n$/, '$1en');
+  const participle = verb.zipf >= MIN_PARTICIPLE_ZIPF && inflectEntry(verb).participle2?.[0];
+  return [
+    ...(stem.length >= MIN_STEM_LENGTH ? [['verbStem', stem] satisfies Part] : []),
+    ...(participle ? [['adjective', participle] satisfies Part] : []),
+  ];
+}
+
 function listParts(entry: RankedEntry): Part[] {
   switch (entry.wordType) {
     case 'noun':
       return listNounParts(entry);
-    case 'verb': {
-      // rechnen gives Rechen-, as in Rechenfehler.
-      const stem = entry.lemma.replace(/e?n$/, '').replace(/(ch|[dg])n$/, '$1en');
-      return stem.length >= MIN_STEM_LENGTH ? [['verbStem', stem]] : [];
-    }
+    case 'verb':
+      return listVerbParts(entry);
     case 'adjective':
+      // The stem differs in hoch, hoh-e and dunkel, dunkl-e.
+      return [...new Set([entry.lemma, entry.grammar.stem])].map((text) => ['adjective', text]);
     case 'adverb':
     case 'preposition':
     case 'number':
       return [['other', entry.lemma]];
+    case 'particle':
+      return entry.grammar.kind === 'negation' ? [['other', entry.lemma]] : [];
     default:
       return [];
   }
@@ -55,7 +74,7 @@ export function writeCompoundParts(connection: Connection, entries: readonly Ran
           writePart(
             removeSpaces(key),
             entry.rank,
-            role,
+            COMPOUND_ROLES.indexOf(role),
             lowerCaseSpelling === key ? null : lowerCaseSpelling,
             frequency,
           );

@@ -1,10 +1,13 @@
 import type { Language } from '../classifications';
 import type { Database } from '../database';
-import { selectGrammar } from '../entries/storedGrammar';
+import { GRAMMAR_COLUMN } from '../entries/storedObjects';
+import { bindLanguageId } from '../languageIds';
 import { joinSql, selectRows, sql, type SqlFragment } from '../sql';
+import { restoreSpelling } from '../text/spellingPrefix';
 import { createFilterCondition } from './filterConditions';
 import {
   CANDIDATE,
+  createBaseFormSource,
   createExactSource,
   createFormSource,
   createPrefixSource,
@@ -15,7 +18,7 @@ import { MAX_RESULT_COUNT, type SearchFilters } from './types';
 
 export interface MatchRow {
   language: Language;
-  tier: 'exact' | 'form' | 'prefix' | 'substring';
+  tier: 'exact' | 'form' | 'baseForm' | 'prefix' | 'substring';
   /** The key of the query that matched. */
   key: string;
   rank: number;
@@ -25,12 +28,12 @@ export interface MatchRow {
   /** The lemma of an exact German match, the inflected form, or all senses of a translation. */
   spelling: string | null;
   formKey: string | null;
-  /** The principal parts of an inflected form's entry, for parseGrammar. */
+  /** The principal parts of an inflected form's entry, for parseStoredObject. */
   grammar: string | null;
 }
 
 function selectTranslation(language: Language): SqlFragment {
-  return sql`(SELECT text FROM translations WHERE language = ${language} AND rank = hit.rank)`;
+  return sql`(SELECT text FROM translations WHERE language_id = ${bindLanguageId(language)} AND rank = hit.rank)`;
 }
 
 /** Adds the constant and looked-up columns to `hits`, after its limit has applied. */
@@ -46,8 +49,8 @@ function selectTier(query: ParsedQuery, tier: MatchRow['tier'], hits: SqlFragmen
 
 function selectForms(query: ParsedQuery, filter: SqlFragment): SqlFragment {
   return sql`SELECT 'de', 'form', forms.key, forms.rank, candidate.facets, 0,
-      coalesce(nullif(forms.spelling, ''), forms.key), form_keys.form_key,
-      ${selectGrammar(sql`candidate.id`)}
+      forms.spelling_prefix, form_keys.form_key,
+      (SELECT ${GRAMMAR_COLUMN} FROM entry_details WHERE entry_details.id = candidate.id)
     ${createFormSource(query)} AND ${filter}`;
 }
 
@@ -62,6 +65,10 @@ function selectSubstrings(query: ParsedQuery, filters: SearchFilters): SqlFragme
       AND ${filter} LIMIT 1 OFFSET ${MAX_RESULT_COUNT - 1})`;
 }
 
+function listBaseFormSources(query: ParsedQuery): SqlFragment[] {
+  return query.baseForms ? [createBaseFormSource(query, query.baseForms)] : [];
+}
+
 function listTierSelects(query: ParsedQuery, filters: SearchFilters): SqlFragment[] {
   const filter = createFilterCondition(CANDIDATE, filters);
   const order = query.language === 'de' ? sql`rank` : sql`sense > 0, rank`;
@@ -71,6 +78,9 @@ function listTierSelects(query: ParsedQuery, filters: SearchFilters): SqlFragmen
   return [
     selectTier(query, 'exact', selectTerms(sql`key`, createExactSource(query))),
     ...(query.language === 'de' ? [selectForms(query, filter)] : []),
+    ...listBaseFormSources(query).map((source) =>
+      selectTier(query, 'baseForm', selectTerms(sql`key`, source)),
+    ),
     ...query.prefixKeys.map((key) =>
       selectTier(
         query,
@@ -91,12 +101,19 @@ export async function selectMatches(
   filters: SearchFilters,
 ): Promise<MatchRow[]> {
   const selects = queries.flatMap((query) => listTierSelects(query, filters));
-  return selects.length === 0 ? [] : selectRows(database, joinSql(selects, ' UNION ALL '));
+  if (selects.length === 0) {
+    return [];
+  }
+  const rows = await selectRows<MatchRow>(database, joinSql(selects, ' UNION ALL '));
+  return rows.map((row) =>
+    row.tier === 'form' ? { ...row, spelling: restoreSpelling(row.key, row.spelling ?? '') } : row,
+  );
 }
 
 function listSources(query: ParsedQuery): SqlFragment[] {
   return [
     createExactSource(query),
+    ...listBaseFormSources(query),
     ...query.prefixKeys.map((key) => createPrefixSource(query.language, key)),
     ...(query.language === 'de' ? [createFormSource(query)] : []),
     ...(query.matchesSubstrings ? [createSubstringSource(query, {})] : []),
