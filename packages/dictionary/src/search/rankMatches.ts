@@ -65,12 +65,12 @@ function rankGermanReading(rows: MatchRow[], query: ParsedQuery, reading: Readin
   const precedesLemma = (form: MatchRow, lemma: MatchRow) =>
     compareIgnoringCase(form, lemma) < 0 &&
     (getDistance(lemma) !== SpellingDistance.transliterated || form.rank < lemma.rank);
-  // `muss` is müssen rather than das Muss, unless a function word says otherwise.
+  // `muss` is müssen rather than das Muss, and `einen` the article, unless a function word says otherwise.
   const precedesRareLemma = (form: MatchRow, lemma: MatchRow) =>
     isBasicWord(form) &&
     form.spelling === reading.text &&
     isRareWord(lemma) &&
-    getDistance(lemma) === SpellingDistance.letterCase &&
+    (getDistance(lemma) === SpellingDistance.letterCase || hasFacet(form.facets, 'article')) &&
     getMissingFacetCount(form) <= getMissingFacetCount(lemma);
   const lemmas = filterRows(rows, 'exact', reading.key).sort(compareRows);
   const [bestLemma] = lemmas;
