@@ -10,13 +10,13 @@
         android:translateX="54"
         android:translateY="54">
         <path
-            android:fillColor="#1F5FD6"
+            android:fillColor="@color/masculine"
             android:pathData="M20,17h23a5,5 0 0 1 0,10h-23a5,5 0 0 1 0,-10z" />
         <path
-            android:fillColor="#CE2438"
+            android:fillColor="@color/feminine"
             android:pathData="M20,31h32a5,5 0 0 1 0,10h-32a5,5 0 0 1 0,-10z" />
         <path
-            android:fillColor="#147A3E"
+            android:fillColor="@color/neuter"
             android:pathData="M20,45h15a5,5 0 0 1 0,10h-15a5,5 0 0 1 0,-10z" />
     </group>
 </vector>

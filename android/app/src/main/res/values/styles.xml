@@ -3,13 +3,13 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/window_background</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
         <item name="colorAccent">@color/ink</item>
     </style>
 
     <style name="BootTheme" parent="Theme.BootSplash">
-        <item name="bootSplashBackground">@color/paper</item>
+        <item name="bootSplashBackground">@color/window_background</item>
         <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
-        <item name="darkContentBarsStyle">true</item>
         <item name="postBootSplashTheme">@style/AppTheme</item>
     </style>
 </resources>
