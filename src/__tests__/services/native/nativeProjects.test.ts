@@ -4,6 +4,7 @@ import { version } from '../../../../package.json';
 import { darkColors, lightColors } from '../../../theme/tokens';
 
 const INFO_PLIST_PATH = 'ios/Wortfarbe/Info.plist';
+const XCODE_PROJECT_PATH = 'ios/Wortfarbe.xcodeproj/project.pbxproj';
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 
 function findMatches(text: string, pattern: RegExp): string[] {
@@ -35,10 +36,29 @@ it('registers every font file on iOS', () => {
 it('gives both native projects the version in package.json', () => {
   const versions = new Set([
     ...readMatches('android/app/build.gradle', /versionName "(.*)"/g),
-    ...readMatches('ios/Wortfarbe.xcodeproj/project.pbxproj', /MARKETING_VERSION = (.*);/g),
+    ...readMatches(XCODE_PROJECT_PATH, /MARKETING_VERSION = (.*);/g),
   ]);
 
   expect([...versions]).toEqual([version]);
+});
+
+it('declares the scene delegate that the iOS 27 SDK requires', () => {
+  expect(readMatches(INFO_PLIST_PATH, /UISceneDelegateClassName<\/key>\s*<string>(.*)</g)).toEqual([
+    '$(PRODUCT_MODULE_NAME).SceneDelegate',
+  ]);
+});
+
+it('compiles every Swift file', () => {
+  const [sourcesPhase] = readMatches(XCODE_PROJECT_PATH, /isa = PBXSourcesBuildPhase(.*?)}/gs);
+  const swiftFileNames = readdirSync('ios/Wortfarbe').filter((name) => name.endsWith('.swift'));
+
+  expect(findMatches(sourcesPhase!, /(\S+) in Sources/g)).toEqual(swiftFileNames.sort());
+});
+
+it('defines every object that the Xcode project refers to, once', () => {
+  const usedIds = new Set(readMatches(XCODE_PROJECT_PATH, /\b([0-9A-F]{24})\b/g));
+
+  expect(readMatches(XCODE_PROJECT_PATH, /^\t\t([0-9A-F]{24})\b/gm)).toEqual([...usedIds]);
 });
 
 describe('the splash screen', () => {
