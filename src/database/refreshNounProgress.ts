@@ -6,11 +6,14 @@ import {
   type SqlStatement,
 } from '@wortfarbe/dictionary';
 import { computeDueAt } from '../quiz/schedule';
+import { createSerialQueue, type SerialQueue } from '../utils/createSerialQueue';
 import { countScore } from '../utils/score';
 import { buildAppStateStatement, loadAppState } from './appState';
 
-/** Bounds the work between two awaits, so that a large pull does not block the interface. */
+/** Bounds a transaction, which every other read and write of the user database waits for. */
 const BATCH_NOUN_COUNT = 100;
+/** The replay yields the JavaScript thread after this long, so that touches and renders can run. */
+const TIME_SLICE_MS = 8;
 const DICTIONARY_VERSION_KEY = 'progressDictionaryVersion';
 
 interface StaleNoun {
@@ -20,29 +23,39 @@ interface StaleNoun {
   answers: { isCorrect: boolean; answeredAt: number }[];
 }
 
-type StaleAnswerRow = Omit<StaleNoun, 'answers'> & {
-  isCorrect: number | null;
-  answeredAt: number | null;
+type StaleNounRow = Omit<StaleNoun, 'answers'> & {
+  /** Comma-separated, in no defined order. */
+  missTimes: string | null;
+  correctTimes: string | null;
 };
 
+const refreshQueues = new WeakMap<Database, SerialQueue>();
+
+function buildAnswerTimesSql(isCorrect: boolean): string {
+  return `SELECT group_concat(answered_at) FROM quiz_answers INDEXED BY quiz_answers_by_noun
+          WHERE owner_id = stale.owner_id AND entry_id = stale.entry_id AND is_correct = ${Number(isCorrect)}`;
+}
+
+function parseAnswers(times: string | null, isCorrect: boolean): StaleNoun['answers'] {
+  return times?.split(',').map((time) => ({ isCorrect, answeredAt: Number(time) })) ?? [];
+}
+
+/** Reads one row a noun, because the phones convert each row on the JavaScript thread. */
 async function loadStaleNouns(database: Database): Promise<StaleNoun[]> {
-  const rows = await database.query<StaleAnswerRow>(
-    `SELECT stale.id AS id, stale.owner_id AS ownerId, stale.entry_id AS entryId,
-            answer.is_correct AS isCorrect, answer.answered_at AS answeredAt
-     FROM (SELECT * FROM stale_nouns ORDER BY id DESC LIMIT ${BATCH_NOUN_COUNT}) AS stale
-     LEFT JOIN quiz_answers AS answer INDEXED BY quiz_answers_by_noun
-       ON answer.owner_id = stale.owner_id AND answer.entry_id = stale.entry_id
-     ORDER BY answer.answered_at, answer.is_correct`,
+  const rows = await database.query<StaleNounRow>(
+    `SELECT id, owner_id AS ownerId, entry_id AS entryId,
+            (${buildAnswerTimesSql(false)}) AS missTimes, (${buildAnswerTimesSql(true)}) AS correctTimes
+     FROM stale_nouns AS stale ORDER BY id DESC LIMIT ${BATCH_NOUN_COUNT}`,
   );
-  const nounsById = new Map<number, StaleNoun>();
-  for (const { id, ownerId, entryId, isCorrect, answeredAt } of rows) {
-    const noun = nounsById.get(id) ?? { id, ownerId, entryId, answers: [] };
-    nounsById.set(id, noun);
-    if (answeredAt !== null) {
-      noun.answers.push({ isCorrect: isCorrect === 1, answeredAt });
-    }
-  }
-  return [...nounsById.values()];
+  return rows.map(({ id, ownerId, entryId, missTimes, correctTimes }) => ({
+    id,
+    ownerId,
+    entryId,
+    answers: [...parseAnswers(missTimes, false), ...parseAnswers(correctTimes, true)].sort(
+      (first, second) =>
+        first.answeredAt - second.answeredAt || Number(first.isCorrect) - Number(second.isCorrect),
+    ),
+  }));
 }
 
 /** The statements do nothing if the noun's answers changed after they were read. */
@@ -75,11 +88,8 @@ function buildProgressStatements(
   return [progressStatement, { sql: 'DELETE FROM stale_nouns WHERE id = ?', parameters: [id] }];
 }
 
-/** Recomputes the schedule and statistics of each noun whose answers changed. Returns their count. */
-export async function refreshNounProgress(
-  database: Database,
-  dictionary: Database,
-): Promise<number> {
+async function replayStaleNouns(database: Database, dictionary: Database): Promise<number> {
+  let sliceStartMs = Date.now();
   let refreshedCount = 0;
   let staleNouns = await loadStaleNouns(database);
   while (staleNouns.length > 0) {
@@ -89,13 +99,29 @@ export async function refreshNounProgress(
       'en',
     );
     const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-    await database.executeBatch(
-      staleNouns.flatMap((noun) => buildProgressStatements(noun, entriesById.get(noun.entryId))),
-    );
+    const statements: SqlStatement[] = [];
+    for (const noun of staleNouns) {
+      statements.push(...buildProgressStatements(noun, entriesById.get(noun.entryId)));
+      if (Date.now() - sliceStartMs > TIME_SLICE_MS) {
+        await new Promise<void>((resolve) => setTimeout(resolve, 0));
+        sliceStartMs = Date.now();
+      }
+    }
+    await database.executeBatch(statements);
     refreshedCount += staleNouns.length;
     staleNouns = await loadStaleNouns(database);
   }
   return refreshedCount;
+}
+
+/**
+ * Recomputes the schedule and statistics of each noun whose answers changed. Returns their count.
+ * Calls run one at a time: every write makes one, and each would repeat a running rebuild.
+ */
+export function refreshNounProgress(database: Database, dictionary: Database): Promise<number> {
+  const enqueue = refreshQueues.get(database) ?? createSerialQueue();
+  refreshQueues.set(database, enqueue);
+  return enqueue(() => replayStaleNouns(database, dictionary));
 }
 
 /** A new dictionary can change a noun's gender or level, or know an id that the old one lacked. */

@@ -85,3 +85,43 @@ test('a dictionary update rebuilds the same progress from the answers', async ()
 
   expect(await scope.database.query('SELECT * FROM noun_progress')).toEqual(expectedRows);
 });
+
+test('of two answers at the same time, the miss is replayed first', async () => {
+  const appleId = await findEntryId('Apfel');
+  await answerNoun(appleId, true);
+  await answerNoun(appleId, false);
+  expect(await countDueNouns(scope, START_MS + 5 * MINUTE_MS)).toBe(0);
+});
+
+describe('a refresh of two nouns', () => {
+  beforeEach(async () => {
+    await storeQuiz(scope, [
+      { entryId: await findEntryId('Apfel'), isCorrect: false },
+      { entryId: await findEntryId('Hund'), isCorrect: true },
+    ]);
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is not repeated by a call made while it runs', async () => {
+    const dictionary = await getDictionary();
+
+    const refreshedCounts = await Promise.all([
+      refreshNounProgress(scope.database, dictionary),
+      refreshNounProgress(scope.database, dictionary),
+    ]);
+
+    expect(refreshedCounts).toEqual([2, 0]);
+  });
+
+  test('lets other tasks run when the device is slow', async () => {
+    let nowMs = START_MS;
+    jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 10));
+    const otherTask = jest.fn();
+    setTimeout(otherTask, 0);
+
+    await refreshNounProgress(scope.database, await getDictionary());
+
+    expect(otherTask).toHaveBeenCalledTimes(1);
+  });
+});
