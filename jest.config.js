@@ -14,6 +14,13 @@ const transpiledPackages = [
   'uuid',
 ];
 
+const reactNativeProject = {
+  preset: '@react-native/jest-preset',
+  modulePathIgnorePatterns: ignoredPaths,
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  transformIgnorePatterns: [`node_modules/(?!(${transpiledPackages.join('|')})/)`],
+};
+
 module.exports = {
   projects: [
     {
@@ -23,14 +30,19 @@ module.exports = {
       modulePathIgnorePatterns: ignoredPaths,
     },
     {
+      ...reactNativeProject,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}'],
-      modulePathIgnorePatterns: ignoredPaths,
-      resolver: 'react-native-reanimated/jest/resolver.js',
+      testMatch: ['<rootDir>/src/__tests__/**/*.test.ts'],
+    },
+    {
+      ...reactNativeProject,
+      displayName: 'screens',
+      testMatch: ['<rootDir>/src/__tests__/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
-      transformIgnorePatterns: [`node_modules/(?!(${transpiledPackages.join('|')})/)`],
+      // Lists, tabs and the search debounce set state from timers. A real timer can fire between two
+      // steps of a test, outside act(); `findBy*` and `waitFor` advance a fake one inside it.
+      fakeTimers: { enableGlobally: true },
     },
     {
       displayName: 'tooling',
@@ -40,4 +52,7 @@ module.exports = {
     },
   ],
   testTimeout: 60_000,
+  // V8 is slow to collect the module registries of finished files. A worker that has grown past a
+  // gigabyte takes longer to exit than the 500 ms that Jest allows, although no handle is open.
+  workerIdleMemoryLimit: '512MB',
 };

@@ -1,6 +1,7 @@
 import type { SearchFilters } from '@wortfarbe/dictionary';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { storeQuiz } from '../../../test/quizFixtures';
 import { press } from '../../../test/renderApp';
@@ -31,16 +32,9 @@ async function openQuiz(lemmas: string[], { filters, settings, services }: QuizO
   return { scope, services: testServices };
 }
 
-async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 function queryHeadword(name: string) {
   return screen.queryByRole('heading', { name });
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('before the answer', () => {
   test('the audio has no article', async () => {
@@ -56,6 +50,13 @@ describe('before the answer', () => {
     ]).toEqual([]);
   });
 
+  test('the question is announced to screen readers', async () => {
+    await openQuiz(['Zeitung']);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Zeitung. newspaper. Which article?',
+    );
+  });
+
   test('nothing is spoken with autoplay off', async () => {
     const { services } = await openQuiz(['Zeitung'], { settings: { isAutoplayOn: false } });
     expect(services.speaker.spokenTexts).toEqual([]);
@@ -67,6 +68,14 @@ describe('after the answer', () => {
     const { services } = await openQuiz(['Zeitung']);
     await press('button', 'der');
     expect(services.speaker.spokenTexts).toEqual(['Zeitung', 'die Zeitung']);
+  });
+
+  test('the verdict is announced to screen readers', async () => {
+    await openQuiz(['Zeitung']);
+    await press('button', 'die');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Correct! die Zeitung. Nouns ending in -ung take die.',
+    );
   });
 
   test('the plural appears', async () => {

@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import { createTestServices } from '../../../test/createTestServices';
 import { press, renderApp, typeQuery } from '../../../test/renderApp';
 import { getDictionary } from '../../../test/testDatabases';
@@ -102,10 +103,8 @@ describe('while a search is slow', () => {
   test('its response never replaces a newer one', async () => {
     typeQuery('Hund');
     await findRow(/^der Hund,/);
-    await act(async () => {
-      releaseSlowSearch();
-      await new Promise((resolve) => setTimeout(resolve, 50));
-    });
+    releaseSlowSearch();
+    await advanceTime(50);
     expect(screen.getByRole('button', { name: /^der Hund,/ })).toBeOnTheScreen();
   });
 });

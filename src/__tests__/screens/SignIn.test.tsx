@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import { createTestServices } from '../../../test/createTestServices';
 import { FakeTokenStorage } from '../../../test/FakeTokenStorage';
 import {
@@ -212,9 +213,9 @@ describe('by email', () => {
     await openCodeScreen();
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+    await advanceTime(30_000);
 
-    expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
   });
 });
 

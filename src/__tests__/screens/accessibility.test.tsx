@@ -43,3 +43,16 @@ test('a warning is announced on iOS, which has no live regions', async () => {
     'At least 4 nouns are needed for a quiz. So far: 0.',
   );
 });
+
+test('a toast is announced', async () => {
+  await renderApp();
+  await press('tab', 'Settings');
+  await press('button', 'Reset quiz statistics');
+
+  await press('button', 'Reset');
+  await screen.findByText('Quiz statistics were reset.');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Quiz statistics were reset.',
+  );
+});

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import {
   renderSettings,
   signInWith,
@@ -14,8 +15,6 @@ import { findEntryId } from '../../../test/testDatabases';
 let server: InMemoryServer;
 let services: ConnectedServices;
 
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
 async function renderSignedIn(): Promise<void> {
   services = await renderSettings(server);
   await signInWith('Google');
@@ -24,13 +23,11 @@ async function renderSignedIn(): Promise<void> {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   server = new InMemoryServer();
 });
 
 afterEach(() => {
   focusManager.setFocused(undefined);
-  jest.useRealTimers();
 });
 
 describe('without the socket', () => {
