@@ -5,6 +5,7 @@ import type {
   Session,
 } from '@wortfarbe/api-client';
 import type { Database } from '@wortfarbe/dictionary';
+import type { ThemePreference } from '../theme';
 
 export interface Speaker {
   /** Resolves to whether a German voice that needs no network is installed. Never rejects. */
@@ -65,5 +66,7 @@ export interface Services {
   getDeviceLanguageTags(): string[];
   isScreenReaderEnabled(): Promise<boolean>;
   hideSplashScreen(): Promise<void>;
+  /** Applies the theme to the keyboard, native menus and system bars. Absent in a browser. */
+  setNativeTheme?: (preference: ThemePreference) => void;
   appVersion: string;
 }

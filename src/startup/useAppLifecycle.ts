@@ -9,13 +9,18 @@ import { getDirection } from '../i18n/languages';
 import { useServices } from '../services/ServicesContext';
 
 export function useAppLifecycle(): void {
-  const { layoutDirection } = useServices();
+  const { layoutDirection, setNativeTheme } = useServices();
   const { userDatabase, dictionary } = useDatabases();
   const refreshUserData = useRefreshUserData();
   const isRtl = getDirection(useSetting('interfaceLanguage')) === 'rtl';
+  const theme = useSetting('theme');
 
   // Only stores the direction for the next start. A restart here could loop.
   useEffect(() => layoutDirection.setRtl(isRtl), [layoutDirection, isRtl]);
+
+  useEffect(() => {
+    setNativeTheme?.(theme);
+  }, [setNativeTheme, theme]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>

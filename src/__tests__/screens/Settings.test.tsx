@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import { createTestServices } from '../../../test/createTestServices';
 import { press, renderApp } from '../../../test/renderApp';
 import { loadSettings } from '../../database/settings';
@@ -37,6 +38,27 @@ test('a right-to-left language is stored before the announced restart', async ()
   expect(await loadSettings(await services.openUserDatabase(), 'en')).toMatchObject({
     interfaceLanguage: 'fa',
   });
+});
+
+test('the restart dialog waits until iOS has dismissed the language sheet', async () => {
+  await openSettings();
+  await press('button', /^App language/);
+  await press('radio', 'فارسی');
+
+  await advanceTime(499);
+  expect(screen.queryByRole('button', { name: 'Restart' })).toBeNull();
+  await advanceTime(1);
+
+  expect(screen.getByRole('button', { name: 'Restart' })).toBeOnTheScreen();
+});
+
+test('the native parts of the interface follow the chosen theme', async () => {
+  const setNativeTheme = jest.fn();
+  await openSettings(createTestServices({ setNativeTheme }));
+
+  await press('radio', 'Dark');
+
+  await waitFor(() => expect(setNativeTheme.mock.calls).toEqual([['system'], ['dark']]));
 });
 
 test('a start in the wrong direction stores the right one and never restarts', async () => {

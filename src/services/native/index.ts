@@ -7,6 +7,7 @@ import { haptics } from './haptics';
 import { createIdentityProvider } from './identityProvider';
 import { layoutDirection } from './layoutDirection';
 import { getDeviceLanguageTags } from './locales';
+import { setNativeTheme } from './nativeTheme';
 import { networkMonitor } from './networkMonitor';
 import { createSpeaker } from './speaker';
 import { hideSplashScreen } from './splashScreen';
@@ -33,6 +34,7 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     getDeviceLanguageTags,
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     hideSplashScreen,
+    setNativeTheme,
     appVersion: options.appVersion,
   };
 }

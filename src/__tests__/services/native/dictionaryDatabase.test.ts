@@ -59,6 +59,13 @@ describe('on Android', () => {
     expect(await readLemma()).toBe('Apfel');
   });
 
+  it('opens again while it is open, as after Android recreates the activity', async () => {
+    installApp('android');
+    await openDictionary(FILE_NAME);
+
+    expect(await readLemma()).toBe('Apfel');
+  });
+
   it.each([0, 1024, 20_480])('replaces a copy interrupted after %d bytes', async (sizeBytes) => {
     const { assetPath, copyPath } = installApp('android');
     copyFileSync(assetPath, copyPath);
