@@ -8,6 +8,7 @@ import { haptics } from './haptics';
 import { createIdentityProvider } from './identityProvider';
 import { layoutDirection } from './layoutDirection';
 import { getDeviceLanguageTags } from './locales';
+import { setNativeTheme } from './nativeTheme';
 import { networkMonitor } from './networkMonitor';
 import { createSpeaker } from './speaker';
 import { hideSplashScreen } from './splashScreen';
@@ -35,6 +36,7 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     getDeviceLanguageTags,
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     hideSplashScreen,
+    setNativeTheme,
     appVersion: options.appVersion,
   };
 }
