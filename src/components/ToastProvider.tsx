@@ -16,13 +16,18 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { removeGermanMarkup } from '../utils/germanMarkup';
 
-const TOAST_DURATION_MS = 6000;
+const DURATIONS_MS = { notice: 2500, withAction: 6000, perCharacter: 80 };
 /** Keeps the toast above the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 148;
 
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+}
+
+function getDurationMs({ message, action }: Toast): number {
+  const minDurationMs = action ? DURATIONS_MS.withAction : DURATIONS_MS.notice;
+  return Math.max(minDurationMs, message.length * DURATIONS_MS.perCharacter);
 }
 
 const [ToastContext, useSetToast] =
@@ -50,7 +55,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       return;
     }
     AccessibilityInfo.announceForAccessibility(removeGermanMarkup(toast.message));
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const timer = setTimeout(() => setToast(null), getDurationMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -63,7 +68,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View pointerEvents="box-none" style={[styles.anchor, { bottom }]}>
+        <View
+          pointerEvents={toast.action ? 'box-none' : 'none'}
+          style={[styles.anchor, { bottom }]}
+        >
           <Animated.View
             role="alert"
             entering={FadeIn.duration(durationsMs.short)}

@@ -14,6 +14,7 @@ import { useUserMutation } from '../../hooks/useUserData';
 import { getDirection, LANGUAGE_NAMES } from '../../i18n/languages';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/hooks';
+import { changeInterfaceLanguage } from './changeInterfaceLanguage';
 
 /** iOS drops a Modal that is presented while another one is still being dismissed. */
 const SHEET_DISMISSAL_MS = Platform.OS === 'ios' ? 500 : 0;
@@ -34,9 +35,10 @@ function RestartDialog({
     isPending,
     isSuccess,
   } = useUserMutation(async ({ scope }) => {
+    const { settings } = store.getState();
     await saveSettings(scope.database, {
-      ...store.getState().settings,
-      interfaceLanguage: language,
+      ...settings,
+      ...changeInterfaceLanguage(settings, language),
     });
     layoutDirection.setRtl(getDirection(language) === 'rtl');
     layoutDirection.restartApp();
@@ -64,13 +66,12 @@ export function LanguageSection(): ReactElement {
   const isSheetDismissed = useDebouncedValue(restartLanguage, SHEET_DISMISSAL_MS) !== null;
 
   function selectLanguage(setting: keyof typeof languages, language: Language): void {
-    if (
-      setting === 'interfaceLanguage' &&
-      getDirection(language) !== getDirection(languages.interfaceLanguage)
-    ) {
-      setRestartLanguage(language);
+    if (setting === 'translationLanguage') {
+      updateSettings({ translationLanguage: language });
+    } else if (getDirection(language) === getDirection(languages.interfaceLanguage)) {
+      updateSettings(changeInterfaceLanguage(languages, language));
     } else {
-      updateSettings({ [setting]: language });
+      setRestartLanguage(language);
     }
   }
 

@@ -6,6 +6,7 @@ const QUERIES = {
   'search-form': 'ging',
   'search-typo': 'Fahrad',
   'search-compound': 'Balkonblumentopf',
+  'search-compound-adjective': 'daumengroßes',
   'search-long-word': 'Geschwindigkeitsbe',
   'search-no-results': 'xqzzy',
 };
