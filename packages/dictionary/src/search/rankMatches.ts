@@ -67,7 +67,7 @@ function rankGermanReading(rows: MatchRow[], query: ParsedQuery, reading: Readin
     (getDistance(lemma) !== SpellingDistance.transliterated || form.rank < lemma.rank);
   // `muss` is müssen rather than das Muss, and `einen` the article, unless a function word says otherwise.
   const precedesRareLemma = (form: MatchRow, lemma: MatchRow) =>
-    isBasicWord(form) &&
+    !isRareWord(form) &&
     form.spelling === reading.text &&
     isRareWord(lemma) &&
     (getDistance(lemma) === SpellingDistance.letterCase || hasFacet(form.facets, 'article')) &&

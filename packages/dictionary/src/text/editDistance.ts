@@ -1,4 +1,5 @@
-const LETTER_MASK_BIT_COUNT = 31;
+/** SQLite stores an integer below 2^23 in three bytes. */
+const LETTER_MASK_BIT_COUNT = 23;
 
 /**
  * Counts insertions, deletions, substitutions and transpositions of neighbouring letters.
