@@ -31,15 +31,17 @@ export function useFittedLemma(
   maxSize: number = fontSizes.headword,
 ): { lemma: string; size: number } {
   const { fontScale, columnWidth } = useTextScale();
-  const size = fitFontSize({
-    text: lemma,
-    typeface: 'serif',
-    availableWidth: columnWidth - reservedWidth,
-    minSize: fontSizes.caption,
-    maxSize: maxSize * fontScale,
-  });
-  return size < fontSizes.body * fontScale && hyphenatedLemma !== lemma
-    ? { lemma: hyphenatedLemma, size: fontSizes.lemma * fontScale }
+  const fitText = (text: string, baseSize: number) =>
+    fitFontSize({
+      text,
+      typeface: 'serif',
+      availableWidth: columnWidth - reservedWidth,
+      minSize: fontSizes.caption,
+      maxSize: baseSize * fontScale,
+    });
+  const size = fitText(lemma, maxSize);
+  return size < fontSizes.body * fontScale
+    ? { lemma: hyphenatedLemma, size: fitText(hyphenatedLemma, fontSizes.lemma) }
     : { lemma, size };
 }
 

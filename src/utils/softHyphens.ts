@@ -1,4 +1,4 @@
-import type { TextRange } from '@wortfarbe/dictionary';
+import type { CompoundSplit, TextRange } from '@wortfarbe/dictionary';
 
 const SOFT_HYPHEN = '\u00AD';
 
@@ -25,6 +25,13 @@ export function copySoftHyphens(hyphenatedWord: string, text: string): string {
     }
   }
   return text;
+}
+
+/** Adds a soft hyphen before each later part that `word` spells like its lemma. */
+export function hyphenateCompound({ word, parts }: CompoundSplit): string {
+  return parts
+    .slice(1)
+    .reduce((text, { entry }) => text.replace(entry.lemma.toLowerCase(), `${SOFT_HYPHEN}$&`), word);
 }
 
 /** Android ignores soft hyphens unless hyphenation is on. */

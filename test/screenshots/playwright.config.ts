@@ -1,5 +1,4 @@
-import { defineConfig } from '@playwright/test';
-import { LANGUAGES } from '@wortfarbe/dictionary';
+import { defineConfig, type Project, type ViewportSize } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 
 const APPEARANCES = {
@@ -8,21 +7,18 @@ const APPEARANCES = {
   ar: { colorScheme: 'light', locale: 'ar' },
 } as const;
 
-const VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-  { width: 820, height: 1180 },
-] as const;
+export const SMALL_PHONE = { width: 320, height: 640 };
+const PHONE = { width: 390, height: 844 };
+const TABLET = { width: 820, height: 1180 };
 
-const [SMALL_PHONE, PHONE] = VIEWPORTS;
-
-/** The preview takes its font scale from the browser's default font size of 16 px. */
-const LARGE_TEXT_OPTIONS = {
-  launchOptions: {
-    ...baseConfig.use?.launchOptions,
-    args: ['--blink-settings=defaultFontSize=32'],
-  },
-};
+/** Text at 200%: the preview takes its font scale from the browser's default font size of 16 px. */
+export function createLargeTextProject(locale: string, viewport: ViewportSize): Project {
+  const args = ['--blink-settings=defaultFontSize=32'];
+  return {
+    name: `large-${locale}-${viewport.width}`,
+    use: { locale, viewport, launchOptions: { ...baseConfig.use?.launchOptions, args } },
+  };
+}
 
 export default defineConfig({
   ...baseConfig,
@@ -31,19 +27,12 @@ export default defineConfig({
   fullyParallel: true,
   projects: [
     ...Object.entries(APPEARANCES).flatMap(([name, appearance]) =>
-      VIEWPORTS.map((viewport) => ({
+      [SMALL_PHONE, PHONE, TABLET].map((viewport) => ({
         name: `${name}-${viewport.width}`,
         use: { ...appearance, viewport },
       })),
     ),
-    ...LANGUAGES.filter((language) => language !== 'en' && language !== 'ar').map((locale) => ({
-      name: `${locale}-320`,
-      use: { locale, viewport: SMALL_PHONE },
-    })),
-    ...LANGUAGES.map((locale) => ({
-      name: `large-${locale}-320`,
-      use: { ...LARGE_TEXT_OPTIONS, locale, viewport: SMALL_PHONE },
-    })),
-    { name: 'large-en-390', use: { ...LARGE_TEXT_OPTIONS, viewport: PHONE } },
+    createLargeTextProject('en', SMALL_PHONE),
+    createLargeTextProject('en', PHONE),
   ],
 });

@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import { openEntry } from '../../../test/openEntry';
-import { press, renderApp } from '../../../test/renderApp';
+import { press, renderApp, typeQuery } from '../../../test/renderApp';
 import { fontScaleSetting } from '../../services/native/fontScaleSetting';
 
 function setWindow(width: number, fontScale: number) {
@@ -58,4 +58,12 @@ test('a long form is hyphenated at its full size', async () => {
   const cell = screen.getByRole('button', { name: 'Dative, plural: den Krankenversicherungen' });
 
   expect(within(cell).getByText(/^den Kran\u00ADken/)).toHaveStyle({ fontSize: 34 });
+});
+
+test('an unknown compound breaks between its parts', async () => {
+  await renderApp(createServices(320, 2));
+
+  typeQuery('Balkonblumentopf');
+
+  expect(await screen.findByText('der Balkon\u00ADblumentopf')).toBeOnTheScreen();
 });

@@ -16,6 +16,11 @@ import { describeEntry } from './describeEntry';
 const TIE_BAR = '\u0361';
 const SCREEN_PADDING = 2 * spacing.lg;
 
+/** A zero-width space before each inner stress mark lets a long transcription wrap. */
+function formatIpa(ipa: string): string {
+  return ipa.replaceAll(TIE_BAR, '').replace(/(.)([ˈˌ])/g, '$1\u200b$2');
+}
+
 export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms }): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useTextScale();
@@ -54,7 +59,7 @@ export function EntryHeader({ entry, forms }: { entry: Entry; forms: MarkedForms
                 color="textMuted"
                 style={styles.ipa}
               >
-                [{entry.ipa.replaceAll(TIE_BAR, '')}]
+                [{formatIpa(entry.ipa)}]
               </GermanText>
             )}
           </View>

@@ -10,12 +10,13 @@ import { Section } from '../../components/Section';
 import { CARD_INSETS } from '../../components/useScaledFontSize';
 import { createStyles, fontSizes, spacing } from '../../theme';
 import { formatHeadword } from '../../utils/articles';
+import { hyphenateCompound } from '../../utils/softHyphens';
 
 export function CompoundCard({ compound }: { compound: CompoundSplit }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { size } = useFittedLemma(
-    { lemma: compound.word, hyphenatedLemma: compound.word },
+  const { lemma, size } = useFittedLemma(
+    { lemma: compound.word, hyphenatedLemma: hyphenateCompound(compound) },
     CARD_INSETS,
     fontSizes.heading,
   );
@@ -25,7 +26,7 @@ export function CompoundCard({ compound }: { compound: CompoundSplit }): ReactEl
       <RowGroup>
         {heads.map((head) => (
           <View key={head.id} style={styles.header}>
-            <HeadwordText headword={{ ...head, lemma: compound.word }} size={size} hasFixedSize />
+            <HeadwordText headword={{ ...head, lemma }} size={size} hasFixedSize />
             <RichText
               text={`${t('search.compoundInferred', { head: formatHeadword(head) })} (${head.translation.text})`}
               hasArticleColors={!head.isPluralOnly}
