@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { getDirection } from '../i18n/languages';
 import { useInterfaceLanguage } from '../i18n/useInterfaceLanguage';
+import { useTextScale } from '../theme';
 import { findGenderOfArticle } from '../utils/articles';
 import { getIsolates } from '../utils/bidi';
 import { splitGermanSpans } from '../utils/germanMarkup';
@@ -24,13 +25,20 @@ export function RichText({
     'ltr',
     getDirection(props.language ?? interfaceLanguage),
   );
+  const { isStacked } = useTextScale();
+
+  function formatGerman(germanText: string): ReactNode {
+    const joinedText = joinSuffixes(isStacked ? germanText : joinArticles(germanText));
+    return hasArticleColors ? colorArticles(joinedText) : joinedText;
+  }
+
   return (
     <Text {...props}>
       {splitGermanSpans(text).map((span, spanIndex) =>
         span.isGerman ? (
           <Span key={spanIndex} weight="medium">
             {isolateStart}
-            {hasArticleColors ? colorArticles(joinSuffixes(span.text)) : joinSuffixes(span.text)}
+            {formatGerman(span.text)}
             {isolateEnd}
           </Span>
         ) : (
@@ -47,8 +55,13 @@ function joinSuffixes(germanText: string): string {
   return germanText.replace(/(^| )-/g, '$&\u2060');
 }
 
+/** Keeps an article on the line of its noun, unless the noun has over 14 letters. */
+function joinArticles(germanText: string): string {
+  return germanText.replace(/^(der|die|das) (?=\S{1,14}$)/, '$1\u00a0');
+}
+
 function colorArticles(germanText: string): ReactElement[] {
-  return germanText.split(/([ /])/).map((word, index) => (
+  return germanText.split(/([ \u00a0/])/).map((word, index) => (
     <Span key={index} color={findGenderOfArticle(word)}>
       {word}
     </Span>

@@ -7,7 +7,7 @@ import { StarButton } from '../../components/StarButton';
 import { QueryView, StateView } from '../../components/StateView';
 import { useEntry } from '../../hooks/useEntry';
 import type { ScreenProps } from '../../navigation/types';
-import { sizes } from '../../theme';
+import { spacing } from '../../theme';
 import { EntryContent } from './EntryContent';
 
 export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>): ReactElement {
@@ -30,7 +30,7 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>): ReactE
               key={entry.id}
               entry={entry}
               initialFormKey={route.params.formKey}
-              onScroll={(offset) => setIsHeadwordHidden(offset > sizes.touchTarget)}
+              onScroll={(offset) => setIsHeadwordHidden(offset > spacing.xl)}
             />
           ) : (
             <ScrollContent>
