@@ -49,6 +49,20 @@ it.each([
   ]);
 });
 
+it.each([
+  ['Balkonzehen', 'Balkonzeh', []],
+  ['Balkonstudien', 'Balkonstudium', []],
+  ['Balkonelfen', 'Balkonelf', ['Elf']],
+])(
+  'gives %s only the articles of nouns that are spelled like the end of %s',
+  async (query, expectedWord, expectedLemmas) => {
+    expect((await search(query)).compound).toMatchObject({
+      word: expectedWord,
+      headHomonyms: expectedLemmas.map((lemma) => ({ lemma })),
+    });
+  },
+);
+
 it('removes no English ending from a word that has an exact match', async () => {
   expect(await findLemmas('building', 'en')).not.toContain('bauen');
 });

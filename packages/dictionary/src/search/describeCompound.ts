@@ -28,6 +28,9 @@ export function describeCompound(
       entry: getEntry(rank),
     })),
     head,
-    headHomonyms: headHomonymRanks.map(getEntry),
+    // Zehen is also the plural of die Zehe, whose article does not fit a word that ends in Zeh.
+    headHomonyms: headHomonymRanks
+      .map(getEntry)
+      .filter(({ lemma }) => lemma.toLowerCase() === head?.lemma.toLowerCase()),
   };
 }
