@@ -1,7 +1,7 @@
 import { buildUpdatedAtSql } from './serverClock';
 import type { UserScope } from './userScope';
 
-export interface Favourite {
+interface Favourite {
   entryId: number;
   addedAt: number;
 }

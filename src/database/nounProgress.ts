@@ -32,7 +32,7 @@ export async function listDueNounIds(
   return rows.map((row) => row.entryId);
 }
 
-export interface MissedNoun {
+interface MissedNoun {
   entryId: number;
   missCount: number;
 }

@@ -6,7 +6,7 @@ import type { UserScope } from './userScope';
 
 const RECENT_SESSION_COUNT = 10;
 
-export interface GroupScore extends Score {
+interface GroupScore extends Score {
   gender: Gender;
   level: CefrLevel;
 }

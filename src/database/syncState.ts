@@ -2,7 +2,7 @@ import type { SqlStatement } from '@wortfarbe/dictionary';
 import { buildClockOffsetStatement } from './serverClock';
 import type { UserScope } from './userScope';
 
-export interface SyncState {
+interface SyncState {
   /** The `since` of the next pull. */
   cursor: number;
   /** The server's clock at the last successful call. */

@@ -18,7 +18,7 @@ import { GUEST_OWNER_ID, type UserScope } from '../database/userScope';
 import type { TokenStorage } from '../services/types';
 import { createSerialQueue } from '../utils/createSerialQueue';
 
-export interface AccountManagerOptions {
+interface AccountManagerOptions {
   account: Account;
   database: Database;
   connection: ServerConnection;

@@ -7,7 +7,7 @@ export interface Headword {
   isArticleless?: boolean;
 }
 
-export interface Article {
+interface Article {
   text: string;
   /** Null for the plural article, which has no colour. */
   gender: Gender | null;

@@ -1,4 +1,4 @@
-export interface TextSpan {
+interface TextSpan {
   text: string;
   isGerman: boolean;
 }

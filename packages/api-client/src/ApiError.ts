@@ -1,6 +1,6 @@
 import type { ErrorCode } from './types';
 
-export type ApiFailure =
+type ApiFailure =
   | { kind: 'unreachable' | 'timeout'; isRetryable: true }
   /** The session ended before the response arrived, and the response was discarded. */
   | { kind: 'sessionClosed'; isRetryable: false }

@@ -7,7 +7,7 @@ import type { Changes, Export, PullResult, PushResult, ServerConnection, Session
 
 export type SessionEndReason = 'expired' | 'deleted';
 
-export interface SessionClientOptions {
+interface SessionClientOptions {
   connection: ServerConnection;
   session: Session;
   onRenewed(session: Session): Promise<void>;

@@ -25,7 +25,7 @@ export interface BuildDirectories {
   workDirectory: string;
 }
 
-export interface BuiltDictionary {
+interface BuiltDictionary {
   filePath: string;
   fileName: string;
   sizeBytes: number;

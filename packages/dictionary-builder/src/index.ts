@@ -1,4 +1,4 @@
 export { openNodeDatabase } from './nodeDatabase';
-export { ensureDictionaryBuilt, type BuiltDictionary } from './ensureDictionaryBuilt';
+export { ensureDictionaryBuilt } from './ensureDictionaryBuilt';
 export { openBuiltDictionary } from './openBuiltDictionary';
 export { compileDictionary } from './compile/compileDictionary';

@@ -16,7 +16,7 @@ export * from './search/types';
 export { foldText } from './text/foldText';
 
 // What the builder shares with the queries.
-export type { Annotations, RuleReference } from './entries/details';
+export type { Annotations } from './entries/details';
 export type { ObjectTemplate } from './entries/storedObjects';
 export { getQuizEligibility } from './entries/summaries';
 export { textKeys } from './entries/texts';

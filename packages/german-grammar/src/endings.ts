@@ -47,7 +47,7 @@ export const EIN_WORD_ENDINGS = createTable(
 );
 
 export const ADJECTIVE_DECLENSIONS = ['strong', 'weak', 'mixed'] as const;
-export type AdjectiveDeclension = (typeof ADJECTIVE_DECLENSIONS)[number];
+type AdjectiveDeclension = (typeof ADJECTIVE_DECLENSIONS)[number];
 
 export const ADJECTIVE_ENDINGS: Record<AdjectiveDeclension, CaseTable> = {
   strong: createTable(

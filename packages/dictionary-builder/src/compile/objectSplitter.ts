@@ -5,7 +5,7 @@ const MIN_SHARED_FIELD_COUNT = 100;
 
 type Field = [name: string, value: unknown];
 
-export interface SplitObject {
+interface SplitObject {
   template: ObjectTemplate;
   ownValues: unknown[];
 }

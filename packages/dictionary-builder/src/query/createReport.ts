@@ -8,7 +8,7 @@ import {
   type WordType,
 } from '@wortfarbe/dictionary';
 
-export interface DictionaryReport {
+interface DictionaryReport {
   entryCounts: Record<WordType, number>;
   /** Distinct infinitives: homographs count once, and reflexive verbs and phrases not at all. */
   singleWordVerbCount: number;

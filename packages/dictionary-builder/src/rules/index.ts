@@ -1,3 +1,3 @@
 export { readArticleRules, type ArticleRule } from './articleRules';
-export { matchArticleRules, type NounRuleMatches, type RuleMatch } from './matchArticleRules';
+export { matchArticleRules, type NounRuleMatches } from './matchArticleRules';
 export type { RuleNoun } from './nounFeatures';

@@ -4,7 +4,7 @@ import type { ArticleRule } from './articleRules';
 import { hasFeature, type RuleNoun } from './nounFeatures';
 import { hasSeveralSyllables } from './syllables';
 
-export interface RuleMatch {
+interface RuleMatch {
   slug: string;
   isException: boolean;
   /** The end of the lemma that triggers the rule: a suffix, or a compound's last noun. */

@@ -16,7 +16,7 @@ export const NOUN_FEATURES = [
   'weak',
 ] as const;
 
-export type NounFeature = (typeof NOUN_FEATURES)[number];
+type NounFeature = (typeof NOUN_FEATURES)[number];
 
 export function hasFeature(noun: RuleNoun, feature: NounFeature): boolean {
   const { lemma, plurals, declension } = noun.grammar;

@@ -20,7 +20,7 @@ export const textKeys = {
   twoWayExample: (entryId: number, use: TwoWayUse) => `twoWayExample.${entryId}.${use}`,
 };
 
-export type Texts = ReadonlyMap<string, LocalizedText>;
+type Texts = ReadonlyMap<string, LocalizedText>;
 
 /** Loads each of `keys` in `language`, or in English where that language lacks it. */
 export async function loadTexts(

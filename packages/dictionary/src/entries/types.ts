@@ -63,11 +63,11 @@ export interface Example {
   translation: LocalizedText;
 }
 
-export interface TwoWayUseExample extends Example {
+interface TwoWayUseExample extends Example {
   use: TwoWayUse;
 }
 
-export interface PronounKindNotes {
+interface PronounKindNotes {
   usage: LocalizedText;
   mistake: LocalizedText;
 }

@@ -10,8 +10,8 @@ export interface BaseForms {
   keys: string[];
   /** A matching entry must have one of these. */
   facets: Facet[];
-  /** A guess from an ending is looked up only if the query has no exact match. */
-  isGuess: boolean;
+  /** Keys derived from an ending are looked up only if the query has no exact match. */
+  isHeuristic: boolean;
 }
 
 interface EndingRule {
@@ -51,17 +51,17 @@ const ENDING_RULES: Partial<Record<Language, EndingRule[]>> = {
   de: [{ ending: /in(?:nen)?$/, facets: ['m'], listBases: (stem) => [stem, `${stem}e`] }],
 };
 
-function guessWordBases(word: string, language: Language): BaseForms | undefined {
+function findRegularBases(word: string, language: Language): BaseForms | undefined {
   const rule = ENDING_RULES[language]?.find(({ ending }) => ending.test(word));
   const stem = rule ? word.replace(rule.ending, '') : '';
   return rule && stem.length >= MIN_BASE_LENGTH
-    ? { keys: rule.listBases(stem), facets: rule.facets, isGuess: true }
+    ? { keys: rule.listBases(stem), facets: rule.facets, isHeuristic: true }
     : undefined;
 }
 
 function findIrregularBase(word: string, language: Language): BaseForms | undefined {
   const form = language === 'en' ? IRREGULAR_ENGLISH_FORMS.get(word) : undefined;
-  return form && { keys: [form.base], facets: [form.wordType], isGuess: false };
+  return form && { keys: [form.base], facets: [form.wordType], isHeuristic: false };
 }
 
 /** Uninflects one word of `key` at a time: `gave up`, `traffic lights`. */
@@ -73,7 +73,7 @@ export function findBaseForms(key: string, language: Language): BaseForms | null
   const candidates = words.flatMap((word, index) => {
     const replaceWord = (base: string) =>
       [...words.slice(0, index), base, ...words.slice(index + 1)].join(' ');
-    return [findIrregularBase(word, language), guessWordBases(word, language)]
+    return [findIrregularBase(word, language), findRegularBases(word, language)]
       .filter((bases) => bases !== undefined)
       .map((bases) => ({ ...bases, keys: bases.keys.map(replaceWord) }));
   });
@@ -83,6 +83,6 @@ export function findBaseForms(key: string, language: Language): BaseForms | null
   return {
     keys: candidates.flatMap(({ keys }) => keys),
     facets: candidates.flatMap(({ facets }) => facets),
-    isGuess: candidates.every(({ isGuess }) => isGuess),
+    isHeuristic: candidates.every(({ isHeuristic }) => isHeuristic),
   };
 }

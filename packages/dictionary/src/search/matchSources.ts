@@ -47,12 +47,12 @@ export function createExactSource(query: ParsedQuery): SqlFragment {
 
 export function createBaseFormSource(
   query: ParsedQuery,
-  { keys, facets, isGuess }: BaseForms,
+  { keys, facets, isHeuristic }: BaseForms,
 ): SqlFragment {
   return sql`FROM terms candidate
     WHERE candidate.language_id = ${bindLanguageId(query.language)} AND candidate.key IN (${keys})
       AND candidate.facets & ${bindInteger(encodeFacets(facets))}
-      AND ${isGuess ? sql`NOT EXISTS (SELECT 1 ${createExactSource(query)})` : sql`1`}`;
+      AND ${isHeuristic ? sql`NOT EXISTS (SELECT 1 ${createExactSource(query)})` : sql`1`}`;
 }
 
 /**

@@ -39,7 +39,7 @@ const LEADING_WORDS: Partial<Record<Language, Partial<Record<MarkedWordType, Reg
   ar: { noun: /^[اٱ][\u064b-\u0652]*ل[\u064b-\u0652]*(?=[^\u064b-\u0652].)/ },
 };
 
-export interface StrippedText {
+interface StrippedText {
   text: string;
   /** The word type that the removed words announce. */
   wordType: MarkedWordType;

@@ -1,7 +1,7 @@
 import { appendDentalEnding, getVerbStem } from './stems';
 import type { PrincipalParts } from './verbParts';
 
-export type ConjugationClass = 'weak' | 'strong' | 'mixed' | 'irregular';
+type ConjugationClass = 'weak' | 'strong' | 'mixed' | 'irregular';
 
 const IRREGULAR_INFINITIVES = ['haben', 'sein', 'tun', 'werden'];
 

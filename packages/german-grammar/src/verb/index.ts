@@ -1,5 +1,5 @@
 export * from './conjugateVerb';
-export { getConjugationClass, type ConjugationClass } from './conjugationClass';
+export { getConjugationClass } from './conjugationClass';
 export * from './formKeys';
 export * from './infinitives';
 export { appendDentalEnding, getVerbStem } from './stems';

@@ -11,7 +11,7 @@ import type { PrincipalParts } from './verbParts';
 import { addEndings, splitEnding, type VerbWord } from './verbWord';
 
 /** The variants of the finite word, by person. */
-export type Paradigm = Record<Person, VerbWord[]>;
+type Paradigm = Record<Person, VerbWord[]>;
 
 const SEIN_PRESENT: Paradigm = {
   ich: addEndings('bin', ''),

@@ -11,7 +11,7 @@ export interface AdjectiveSources {
   ding: Set<string>;
 }
 
-export interface AdjectiveSourcePaths {
+interface AdjectiveSourcePaths {
   /** The directory of the `freedict-deu-*.dict.dz` files. */
   wikdict: string;
   morphy: string;

@@ -1,4 +1,4 @@
-export interface AdjectiveForms {
+interface AdjectiveForms {
   stem: string;
   comparatives: string[];
   superlatives: string[];

@@ -1,6 +1,6 @@
 import type { NounParts } from '@wortfarbe/german-grammar';
 
-export interface CompoundLexicon {
+interface CompoundLexicon {
   nounsByLemma: ReadonlyMap<string, NounParts[]>;
   /** Lowercase words and inflected forms that can start a compound. */
   modifiers: ReadonlySet<string>;

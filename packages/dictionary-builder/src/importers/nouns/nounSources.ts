@@ -7,7 +7,7 @@ import { readMorphyNouns, type MorphyNoun } from '../sources/morphyNouns';
 import { readWikdict, type WikdictEntry } from '../sources/wikdict';
 import { readWiktionaryNouns, type WiktionaryNoun } from '../sources/wiktionaryNouns';
 
-export interface NounSourcePaths {
+interface NounSourcePaths {
   wiktionary: string;
   /** The directory of the freedict-deu-*.dict.dz files. */
   wikdict: string;

@@ -3,7 +3,7 @@ import { cleanTranslation } from './cleanTranslation';
 import { appendToGroup, type PartOfSpeech, type TargetEntry } from './targetEntries';
 
 /** One German gloss in the first sense of a Japanese word. */
-export interface JmdictGloss {
+interface JmdictGloss {
   german: string;
   gender: string | null;
   japanese: string;

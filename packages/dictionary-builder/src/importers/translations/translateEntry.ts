@@ -14,7 +14,7 @@ export interface LanguageSources {
   jmdict: JmdictIndex | null;
 }
 
-export interface ImportedTranslation {
+interface ImportedTranslation {
   words: string[];
   origin: 'wikdict' | 'jmdict' | 'omw';
 }

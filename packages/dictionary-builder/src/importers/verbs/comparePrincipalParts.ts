@@ -4,7 +4,7 @@ import { COMPARED_PARTS } from './referenceForms';
 import type { FormLookup, PartForms } from './referenceForms';
 import type { VerbStructure } from './verbNotation';
 
-export interface Comparison {
+interface Comparison {
   /**
    * `agrees`: a source confirms the participle, which shows both separability and conjugation
    * class, and every other part that a source gives is confirmed too. `uncovered`: no source

@@ -16,7 +16,7 @@ interface AttestedVerb extends VerbTerm {
   ipa: string | null;
 }
 
-export interface VerbCandidate extends AttestedVerb {
+interface VerbCandidate extends AttestedVerb {
   /** Without the reflexive pronoun. */
   notation: string;
   zipf: number;
