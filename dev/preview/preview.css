@@ -45,6 +45,11 @@ body {
   background: light-dark(#f8f6f1, #121316);
 }
 
+/* CSS keeps a flex item as wide as its longest word, and a phone's layout does not. */
+[dir] {
+  min-width: 0;
+}
+
 /* A phone draws no focus ring around the scrim of a modal. */
 [aria-modal] [aria-hidden='true'] {
   outline: none;

@@ -4,7 +4,7 @@ import { createStyles, radii, sizes, spacing, useTextScale, useTheme } from '../
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { CARD_INSETS } from './useScaledFontSize';
+import { CARD_INSETS } from './useScaledText';
 
 /** A button may be in a card or a dialog, and have an icon. */
 const LABEL_RESERVED_WIDTH = CARD_INSETS + 2 * spacing.lg + sizes.icon + spacing.sm;

@@ -8,7 +8,7 @@ import type { AppNavigation } from '../navigation/types';
 import { createStyles, sizes, spacing, useTextScale } from '../theme';
 import { formatHeadword } from '../utils/articles';
 import { removeGermanMarkup } from '../utils/germanMarkup';
-import { getHyphenationFrequency, mapRangeToHyphenated } from '../utils/softHyphens';
+import { mapRangeToHyphenated } from '../utils/softHyphens';
 import { EntryBadge } from './Badge';
 import { HighlightedText } from './HighlightedText';
 import { EnglishMark } from './LocalizedContent';
@@ -16,7 +16,7 @@ import { RichText } from './RichText';
 import { Tag } from './Tag';
 import { Text } from './Text';
 import { HyphenatedLemmaContext } from './useLineBreaks';
-import { CARD_INSETS } from './useScaledFontSize';
+import { CARD_INSETS } from './useScaledText';
 
 /** A longer word type is abbreviated, so that the translation fits beside it. */
 const MAX_WORD_TYPE_LENGTH = 13;
@@ -28,7 +28,7 @@ interface RowPressableProps extends Pick<
   onPress: () => void;
 }
 
-export interface EntryRowProps {
+interface EntryRowProps {
   entry: EntrySummary;
   lemmaRange?: TextRange | null;
   /** Replaces the entry's first translation. */
@@ -116,7 +116,6 @@ export function EntryRow({
                 range={lemmaRange && mapRangeToHyphenated(entry.hyphenatedLemma, lemmaRange)}
                 typeface="serif"
                 size="lemma"
-                android_hyphenationFrequency={getHyphenationFrequency(entry.hyphenatedLemma)}
                 reservedWidth={reservedWidth}
                 language="de"
                 weight={lemmaRange ? 'regular' : 'medium'}

@@ -3,7 +3,6 @@ import { Fragment, type ReactElement } from 'react';
 import { fontSizes, useTextScale } from '../theme';
 import { listArticles, type Headword } from '../utils/articles';
 import { fitFontSize } from '../utils/textWidth';
-import { getHyphenationFrequency } from '../utils/softHyphens';
 import { GermanText, Span, type TextProps } from './Text';
 
 /** The articles of `headword` in their colours, followed by a space. Goes inside a GermanText. */
@@ -50,11 +49,7 @@ export function HeadwordText({
   ...props
 }: TextProps & { headword: Headword }): ReactElement {
   return (
-    <GermanText
-      weight="medium"
-      android_hyphenationFrequency={getHyphenationFrequency(headword.lemma)}
-      {...props}
-    >
+    <GermanText weight="medium" {...props}>
       <ArticleSpans headword={headword} />
       {headword.lemma}
     </GermanText>

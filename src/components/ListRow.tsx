@@ -5,7 +5,7 @@ import { createStyles, sizes, spacing, useTextScale } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { CARD_INSETS } from './useScaledFontSize';
+import { CARD_INSETS } from './useScaledText';
 
 /** Leaves room for a switch, or for an icon and a chevron. */
 const TEXT_RESERVED_WIDTH = CARD_INSETS + 2 * (sizes.icon + spacing.md);
@@ -46,7 +46,7 @@ export function ListRow({
             language={labelLanguage}
             reservedWidth={TEXT_RESERVED_WIDTH}
             color={isDestructive ? 'accent' : 'text'}
-            style={styles.label}
+            style={[styles.label, isStacked && styles.stackedLabel]}
           >
             {label}
           </Text>
@@ -95,5 +95,6 @@ const useStyles = createStyles((colors) => ({
     columnGap: spacing.sm,
   },
   label: { flexGrow: 1, flexBasis: '60%' },
+  stackedLabel: { flexBasis: '100%' },
   value: { flexShrink: 1 },
 }));

@@ -4,7 +4,7 @@ import { createStyles, radii, sizes, spacing } from '../theme';
 import { removeGermanMarkup } from '../utils/germanMarkup';
 import { Icon, type IconName } from './Icon';
 import { RichText } from './RichText';
-import { CARD_INSETS } from './useScaledFontSize';
+import { CARD_INSETS } from './useScaledText';
 
 /** A notice may be inside a card. */
 const TEXT_RESERVED_WIDTH = CARD_INSETS + 2 * spacing.md + sizes.icon + spacing.sm;

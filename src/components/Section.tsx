@@ -34,6 +34,11 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, paddingTop: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.xs },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingStart: spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

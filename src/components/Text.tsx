@@ -8,7 +8,6 @@ import {
   fontSizes,
   getFontStyle,
   getSizeStyle,
-  useTextScale,
   useTheme,
   type Colors,
   type TextSize,
@@ -18,7 +17,7 @@ import {
 import { getIsolates } from '../utils/bidi';
 import { useDirection } from './DirectionView';
 import { useLineBreaks } from './useLineBreaks';
-import { useScaledFontSize } from './useScaledFontSize';
+import { useScaledText } from './useScaledText';
 
 /** A colour token, or a gender for its article colour. */
 export type TextColor = 'text' | 'textMuted' | 'accent' | 'background' | 'onGenderFill' | Gender;
@@ -66,14 +65,16 @@ export function Text({
   const [isolateStart, isolateEnd] = getIsolates(getDirection(textLanguage), layoutDirection);
   const baseSize = typeof size === 'number' ? size : fontSizes[size];
   const content = useLineBreaks(children, textLanguage);
-  const scaledSize = useScaledFontSize(content, { fontSize: baseSize, typeface, reservedWidth });
-  const { isStacked } = useTextScale();
+  const { fontSize: scaledSize, hyphenationFrequency } = useScaledText(content, {
+    fontSize: baseSize,
+    typeface,
+    reservedWidth,
+  });
   return (
     <NativeText
       accessibilityLanguage={textLanguage}
       allowFontScaling={false}
-      // Android ignores soft hyphens without it.
-      android_hyphenationFrequency={isStacked ? 'normal' : 'none'}
+      android_hyphenationFrequency={hyphenationFrequency}
       {...props}
       style={[
         getFontStyle(typeface, weight, textLanguage),

@@ -20,7 +20,7 @@ const DURATIONS_MS = { notice: 2500, withAction: 6000, perCharacter: 80 };
 /** Keeps the toast above the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 148;
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
 }

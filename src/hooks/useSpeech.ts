@@ -4,7 +4,7 @@ import { useShowToast } from '../components/ToastProvider';
 import { useServices } from '../services/ServicesContext';
 import { useSetting } from './useSettings';
 
-export interface Speech {
+interface Speech {
   hasVoice: boolean;
   /** Without a German voice, shows how to add one. `rate` defaults to the voice speed setting. */
   speak(text: string, rate?: number): void;

@@ -21,7 +21,7 @@ import { useShowSaveError } from './useShowSaveError';
 /** The key prefix of every query and mutation on the user database. */
 export const USER_DATA_KEY = ['userData'] as const;
 
-export interface UserDataContext {
+interface UserDataContext {
   scope: UserScope;
   dictionary: Database;
   languages: DisplayLanguages;

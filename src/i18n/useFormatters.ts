@@ -3,7 +3,7 @@ import { useServices } from '../services/ServicesContext';
 import { findLocale } from './languages';
 import { useInterfaceLanguage } from './useInterfaceLanguage';
 
-export interface Formatters {
+interface Formatters {
   formatNumber(value: number): string;
   /** `percentage` is from 0 to 100. */
   formatPercentage(percentage: number): string;

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { darkColors, lightColors, type Colors } from './tokens';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
 }

@@ -34,8 +34,13 @@ export function hyphenateCompound({ word, parts }: CompoundSplit): string {
     .reduce((text, { entry }) => text.replace(entry.lemma.toLowerCase(), `${SOFT_HYPHEN}$&`), word);
 }
 
-/** Android ignores soft hyphens unless hyphenation is on. */
-export function getHyphenationFrequency(text: string): 'normal' | 'none' {
+export type HyphenationFrequency = 'normal' | 'none';
+
+/**
+ * Android ignores soft hyphens unless hyphenation is on. It stays off for other text, which Android
+ * would break by the rules of the phone's language.
+ */
+export function getHyphenationFrequency(text: string): HyphenationFrequency {
   return text.includes(SOFT_HYPHEN) ? 'normal' : 'none';
 }
 

@@ -67,3 +67,12 @@ test('an unknown compound breaks between its parts', async () => {
 
   expect(await screen.findByText('der Balkon\u00ADblumentopf')).toBeOnTheScreen();
 });
+
+test('Android hyphenation is on only for text with soft hyphens', async () => {
+  await openEntry('die Krankenversicherung', 'Krankenversicherung', createServices(320, 2));
+
+  const [form] = screen.getAllByText(/^den Kran\u00ADken/);
+
+  expect(form).toHaveProp('android_hyphenationFrequency', 'normal');
+  expect(screen.getByText('Declension')).toHaveProp('android_hyphenationFrequency', 'none');
+});

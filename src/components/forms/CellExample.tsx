@@ -6,7 +6,7 @@ import { useCapitalize } from '../../hooks/useCapitalize';
 import { findKeyPart } from '../../utils/formKeys';
 import { CASE_QUESTIONS } from '../../utils/grammarTerms';
 import { ExampleSentence } from '../ExampleSentence';
-import { FormSpans } from './FormSpans';
+import { renderFormSpans } from './renderFormSpans';
 
 /** Gives the segments of `form` the spelling of `text`, which may start a sentence. */
 function applySpelling(form: MarkedForm, text: string): MarkedForm {
@@ -39,7 +39,7 @@ export function CellExample({ formKey, form, example }: CellExampleProps): React
     <ExampleSentence
       example={example}
       caption={captionParts.filter(Boolean).join(' · ')}
-      renderMark={(text) => <FormSpans form={applySpelling(form, text)} endingColor="gender" />}
+      renderMark={(text) => renderFormSpans(applySpelling(form, text), 'gender')}
     />
   );
 }

@@ -18,7 +18,7 @@ import type { CellSelection, FormCell, TableHeading } from './types';
 const STACKED_ROW_FIXED_WIDTH = 2 * spacing.md + spacing.xs + sizes.iconSmall;
 const ROW_FIXED_WIDTH = STACKED_ROW_FIXED_WIDTH + spacing.md;
 
-export interface FormListRow extends TableHeading {
+interface FormListRow extends TableHeading {
   cell: FormCell;
 }
 

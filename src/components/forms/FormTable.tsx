@@ -5,7 +5,7 @@ import { createStyles, sizes, spacing } from '../../theme';
 import { Card } from '../Card';
 import { DirectionView } from '../DirectionView';
 import { Text } from '../Text';
-import type { EndingColor } from './FormSpans';
+import type { EndingColor } from './renderFormSpans';
 import { FormVariants } from './FormVariants';
 import { PlayableCell } from './PlayableCell';
 import { SidewaysScroll } from './SidewaysScroll';

@@ -1,7 +1,7 @@
 import type { MarkedForm } from '@wortfarbe/german-grammar';
 import type { ReactElement } from 'react';
 import { GermanText } from '../Text';
-import { FormSpans, type EndingColor } from './FormSpans';
+import { renderFormSpans, type EndingColor } from './renderFormSpans';
 
 interface FormVariantsProps {
   variants: MarkedForm[];
@@ -28,7 +28,7 @@ export function FormVariants({ variants, fontSize, endingColor }: FormVariantsPr
           hasFixedSize
           color={index === 0 ? 'text' : 'textMuted'}
         >
-          <FormSpans form={form} endingColor={endingColor} />
+          {renderFormSpans(form, endingColor)}
         </GermanText>
       ))}
     </>

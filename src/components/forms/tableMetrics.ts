@@ -3,7 +3,7 @@ import { fontSizes, getSizeStyle, sizes, spacing, useTextScale } from '../../the
 import { estimateWidthEm } from '../../utils/textWidth';
 import type { TableHeading, TableRow } from './types';
 
-export interface Density {
+interface Density {
   fontSize: number;
   cellPadding: number;
 }
@@ -25,7 +25,7 @@ export interface TableContent {
   rows: TableRow[];
 }
 
-export interface TableViewport {
+interface TableViewport {
   width: number;
   fontScale: number;
 }

@@ -16,7 +16,7 @@ export interface FavouriteEntry {
   addedAt: number | undefined;
 }
 
-export interface FavouriteList {
+interface FavouriteList {
   items: FavouriteEntry[];
   hasMore: boolean;
   /** Counted over all favourites. */

@@ -7,7 +7,7 @@ import { useFittedLemma } from '../../components/HeadwordText';
 import { GermanText, Span } from '../../components/Text';
 import { createStyles, durationsMs, getSizeStyle, sizes, spacing } from '../../theme';
 import { formatHeadword, listArticles } from '../../utils/articles';
-import { getHyphenationFrequency, mapRangeToHyphenated } from '../../utils/softHyphens';
+import { mapRangeToHyphenated } from '../../utils/softHyphens';
 
 const ARTICLE_WIDTH_EM = 1.8;
 const CARD_INSET = 2 * (spacing.lg + spacing.md);
@@ -62,14 +62,7 @@ export function QuizHeadword({
           <View style={styles.blank} />
         )}
       </View>
-      <GermanText
-        size={size}
-        hasFixedSize
-        android_hyphenationFrequency={getHyphenationFrequency(lemma)}
-        weight="medium"
-        isCentered
-        style={styles.lemma}
-      >
+      <GermanText size={size} hasFixedSize weight="medium" isCentered style={styles.lemma}>
         {lemma.slice(0, endingIndex)}
         <Span color={gender} style={styles.ending}>
           {lemma.slice(endingIndex)}

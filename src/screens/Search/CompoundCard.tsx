@@ -7,7 +7,7 @@ import { EntryRow } from '../../components/EntryRow';
 import { HeadwordText, useFittedLemma } from '../../components/HeadwordText';
 import { RichText } from '../../components/RichText';
 import { Section } from '../../components/Section';
-import { CARD_INSETS } from '../../components/useScaledFontSize';
+import { CARD_INSETS } from '../../components/useScaledText';
 import { createStyles, fontSizes, spacing } from '../../theme';
 import { formatHeadword } from '../../utils/articles';
 import { hyphenateCompound } from '../../utils/softHyphens';

@@ -11,7 +11,7 @@ import { useAccountServices } from '../../sync/AccountContext';
 import type { VerifiedSignIn } from '../../sync/AccountManager';
 import type { CopyDialogProps } from './CopyDialog';
 
-export type SignInOutcome = 'signedIn' | 'cancelled';
+type SignInOutcome = 'signedIn' | 'cancelled';
 
 interface SignInFlow<Variables> {
   signIn: UseMutationResult<SignInOutcome, Error, Variables>;

@@ -23,6 +23,7 @@ const PRONOUNS: EntryScenes = {
 const OTHER_WORD_TYPES: EntryScenes = {
   'entry-verb-two-auxiliaries': ['fahren'],
   'entry-verb-searched-form': ['gehen', 'ist gegangen'],
+  'entry-verb-long': ['auseinandersetzen'],
   'entry-adjective': ['stolz'],
   'entry-adjective-searched-form': ['schön', 'schönerem'],
   'entry-adverb': ['gern'],

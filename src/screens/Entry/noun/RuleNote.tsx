@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { LocalizedContent } from '../../../components/LocalizedContent';
 import { Section } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
-import { CARD_INSETS } from '../../../components/useScaledFontSize';
+import { CARD_INSETS } from '../../../components/useScaledText';
 import { useRuleHint } from '../../../hooks/useRuleHint';
 import { useInterfaceLanguage } from '../../../i18n/useInterfaceLanguage';
 import type { AppNavigation } from '../../../navigation/types';

@@ -1,7 +1,7 @@
 import { joinSegments, type MarkedForm, type MarkedForms } from '@wortfarbe/german-grammar';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FormSpans } from '../../../components/forms/FormSpans';
+import { renderFormSpans } from '../../../components/forms/renderFormSpans';
 import { PlayButton } from '../../../components/PlayButton';
 import { GermanText } from '../../../components/Text';
 import { spacing, useTextScale } from '../../../theme';
@@ -24,7 +24,7 @@ export function PrincipalParts({ forms }: { forms: MarkedForms }): ReactElement 
         {principalForms.map((form, index) => (
           <Fragment key={index}>
             {index > 0 && '\u00a0· '}
-            <FormSpans form={isStacked ? form : preventLineBreaks(form)} />
+            {renderFormSpans(isStacked ? form : preventLineBreaks(form))}
           </Fragment>
         ))}
       </GermanText>

@@ -1,5 +1,6 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { sizes, spacing, useTextScale, type Typeface } from '../theme';
+import { getHyphenationFrequency, type HyphenationFrequency } from '../utils/softHyphens';
 import { fitFontSize } from '../utils/textWidth';
 import { useAddLineBreaks } from './useLineBreaks';
 
@@ -30,20 +31,19 @@ function extractText(children: ReactNode, formatSpan: (text: string) => string):
  * Multiplies `fontSize` by the font scale, but only as far as the longest unbreakable word of
  * `content` fits the column less `reservedWidth`.
  */
-export function useScaledFontSize(
+export function useScaledText(
   content: ReactNode,
   { fontSize, typeface, reservedWidth = DEFAULT_RESERVED_WIDTH }: ScaleOptions,
-): number {
+): { fontSize: number; hyphenationFrequency: HyphenationFrequency } {
   const { fontScale, columnWidth } = useTextScale();
-  const addSpanLineBreaks = useAddLineBreaks('de');
-  if (fontScale <= 1) {
-    return fontSize * fontScale;
-  }
-  return fitFontSize({
-    text: extractText(content, addSpanLineBreaks),
-    typeface,
-    availableWidth: columnWidth - reservedWidth,
-    minSize: fontSize,
-    maxSize: fontSize * fontScale,
-  });
+  const text = extractText(content, useAddLineBreaks('de'));
+  const maxSize = fontSize * fontScale;
+  const availableWidth = columnWidth - reservedWidth;
+  return {
+    fontSize:
+      fontScale > 1
+        ? fitFontSize({ text, typeface, availableWidth, minSize: fontSize, maxSize })
+        : maxSize,
+    hyphenationFrequency: getHyphenationFrequency(text),
+  };
 }

@@ -12,13 +12,14 @@ function getSegmentColor(
   return role === 'article' || endingColor === 'gender' ? gender : 'accent';
 }
 
-interface FormSpansProps {
-  form: MarkedForm;
-  endingColor?: EndingColor;
-}
-
-/** A form with what changes in it marked. The subject is left out. Goes inside a GermanText. */
-export function FormSpans({ form, endingColor = 'accent' }: FormSpansProps): ReactElement {
+/**
+ * A form with what changes in it marked. The subject is left out. Goes inside a GermanText, which
+ * measures these spans and could not see into a component.
+ */
+export function renderFormSpans(
+  form: MarkedForm,
+  endingColor: EndingColor = 'accent',
+): ReactElement {
   return (
     <>
       {form
