@@ -46,7 +46,7 @@ export function ListRow({
             language={labelLanguage}
             reservedWidth={TEXT_RESERVED_WIDTH}
             color={isDestructive ? 'accent' : 'text'}
-            style={[styles.label, isStacked && styles.stackedLabel]}
+            style={styles.label}
           >
             {label}
           </Text>
@@ -94,7 +94,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  label: { flexGrow: 1, flexBasis: '60%' },
-  stackedLabel: { flexBasis: '100%' },
+  label: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
 }));
